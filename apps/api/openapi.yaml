@@ -1,0 +1,830 @@
+openapi: 3.1.0
+info:
+  title: Tareline API
+  version: 1.0.0
+security:
+  - bearerToken: []
+components:
+  securitySchemes:
+    bearerToken:
+      type: http
+      scheme: bearer
+  schemas:
+    ErrorResponse:
+      type: object
+      properties:
+        error:
+          type: object
+          properties:
+            code:
+              $ref: "#/components/schemas/ErrorCode"
+            message:
+              type: string
+          required:
+            - code
+            - message
+      required:
+        - error
+    ErrorCode:
+      type: string
+      enum:
+        - invalid_request
+        - invalid_code
+        - invalid_identity
+        - invalid_receipt
+        - unauthorized
+        - not_found
+        - rate_limited
+        - purchases_unavailable
+        - internal_error
+    CodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          format: email
+      required:
+        - email
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
+      required:
+        - token
+        - user
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type:
+            - string
+            - "null"
+      required:
+        - id
+        - email
+    VerifyRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          format: email
+        code:
+          type: string
+          minLength: 6
+          maxLength: 6
+      required:
+        - email
+        - code
+    SocialRequest:
+      type: object
+      properties:
+        provider:
+          type: string
+          maxLength: 40
+        idToken:
+          type: string
+          minLength: 1
+        nonce:
+          type: string
+          minLength: 1
+      required:
+        - provider
+        - idToken
+        - nonce
+    PullResponse:
+      type: object
+      properties:
+        records:
+          type: array
+          items:
+            $ref: "#/components/schemas/SyncRecord"
+        cursor:
+          type: integer
+        hasMore:
+          type: boolean
+        serverTime:
+          type: string
+          format: date-time
+      required:
+        - records
+        - cursor
+        - hasMore
+        - serverTime
+    SyncRecord:
+      oneOf:
+        - $ref: "#/components/schemas/UserSettings"
+        - $ref: "#/components/schemas/HikerProfile"
+        - $ref: "#/components/schemas/GearItem"
+        - $ref: "#/components/schemas/Trip"
+        - $ref: "#/components/schemas/Kit"
+        - $ref: "#/components/schemas/Pack"
+        - $ref: "#/components/schemas/KitItem"
+        - $ref: "#/components/schemas/PackItem"
+      discriminator:
+        propertyName: type
+        mapping:
+          userSettings: "#/components/schemas/UserSettings"
+          hikerProfile: "#/components/schemas/HikerProfile"
+          gearItem: "#/components/schemas/GearItem"
+          trip: "#/components/schemas/Trip"
+          kit: "#/components/schemas/Kit"
+          pack: "#/components/schemas/Pack"
+          kitItem: "#/components/schemas/KitItem"
+          packItem: "#/components/schemas/PackItem"
+    UserSettings:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - userSettings
+        unitPref:
+          type: string
+          enum:
+            - metric
+            - imperial
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - unitPref
+      description: Its id is the user's id
+    HikerProfile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - hikerProfile
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        heightCm:
+          type: number
+          minimum: 100
+          maximum: 230
+        weightKg:
+          type: number
+          minimum: 30
+          maximum: 250
+        age:
+          type: integer
+          minimum: 10
+          maximum: 100
+        sex:
+          type: string
+          enum:
+            - female
+            - male
+        bodyType:
+          type: string
+          enum:
+            - lean
+            - average
+            - heavy
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - name
+        - heightCm
+        - weightKg
+        - age
+        - sex
+        - bodyType
+    GearItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - gearItem
+        brand:
+          type: string
+          maxLength: 80
+        product:
+          type: string
+          maxLength: 80
+        weightGrams:
+          type: number
+          minimum: 0
+          maximum: 50000
+        priceCents:
+          type:
+            - integer
+            - "null"
+          minimum: 0
+          maximum: 10000000
+        currency:
+          type:
+            - string
+            - "null"
+          pattern: ^[A-Z]{3}$
+        category:
+          type: string
+          enum:
+            - shelter
+            - sleep
+            - pack
+            - cook
+            - water
+            - clothing
+            - electronics
+            - hygiene
+            - first_aid
+            - food
+            - other
+        isWishlist:
+          type: boolean
+        isConsumableDefault:
+          type: boolean
+        catalogId:
+          type:
+            - string
+            - "null"
+          format: uuid
+        notes:
+          type:
+            - string
+            - "null"
+          maxLength: 2000
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - brand
+        - product
+        - weightGrams
+        - priceCents
+        - currency
+        - category
+        - isWishlist
+        - isConsumableDefault
+        - catalogId
+        - notes
+    Trip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - trip
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        trailName:
+          type:
+            - string
+            - "null"
+          maxLength: 80
+        distanceKm:
+          type:
+            - number
+            - "null"
+          minimum: 0
+          maximum: 10000
+        elevationGainM:
+          type:
+            - number
+            - "null"
+          minimum: 0
+          maximum: 300000
+        terrain:
+          type:
+            - string
+            - "null"
+          enum:
+            - trail
+            - rough
+            - snow
+            - null
+        tempMinC:
+          type:
+            - number
+            - "null"
+          minimum: -60
+          maximum: 60
+        tempMaxC:
+          type:
+            - number
+            - "null"
+          minimum: -60
+          maximum: 60
+        pace:
+          type: string
+          enum:
+            - slow
+            - moderate
+            - fast
+        autoFilled:
+          type: array
+          items:
+            type: string
+            enum:
+              - distanceKm
+              - elevationGainM
+              - terrain
+              - tempMinC
+              - tempMaxC
+          maxItems: 5
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - name
+        - startDate
+        - endDate
+        - trailName
+        - distanceKm
+        - elevationGainM
+        - terrain
+        - tempMinC
+        - tempMaxC
+        - pace
+        - autoFilled
+    Kit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - kit
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - name
+    Pack:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - pack
+        tripId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        profileId:
+          type:
+            - string
+            - "null"
+          format: uuid
+        shareSlug:
+          type:
+            - string
+            - "null"
+          description: Set by the server; ignored in a push
+        checklistMode:
+          type: boolean
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - tripId
+        - name
+        - profileId
+        - shareSlug
+        - checklistMode
+    KitItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - kitItem
+        kitId:
+          type: string
+          format: uuid
+        gearItemId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          minimum: 1
+          maximum: 99
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - kitId
+        - gearItemId
+        - qty
+    PackItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        deleted:
+          type: boolean
+        type:
+          type: string
+          enum:
+            - packItem
+        packId:
+          type: string
+          format: uuid
+        gearItemId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          minimum: 1
+          maximum: 99
+        worn:
+          type: boolean
+        wornQty:
+          type:
+            - integer
+            - "null"
+          minimum: 1
+          maximum: 99
+          description: Null means that all qty units are worn
+        consumable:
+          type: boolean
+        packed:
+          type: boolean
+        kitId:
+          type:
+            - string
+            - "null"
+          format: uuid
+      required:
+        - id
+        - updatedAt
+        - deleted
+        - type
+        - packId
+        - gearItemId
+        - qty
+        - worn
+        - wornQty
+        - consumable
+        - packed
+        - kitId
+    PushResponse:
+      type: object
+      properties:
+        records:
+          type: array
+          items:
+            $ref: "#/components/schemas/SyncRecord"
+        rejectedRecords:
+          type: array
+          items:
+            $ref: "#/components/schemas/RejectedRecord"
+        serverTime:
+          type: string
+          format: date-time
+      required:
+        - records
+        - rejectedRecords
+        - serverTime
+    RejectedRecord:
+      type: object
+      properties:
+        type:
+          type: string
+        id:
+          type: string
+        updatedAt:
+          type: string
+        reason:
+          $ref: "#/components/schemas/RejectionReason"
+      required:
+        - type
+        - id
+        - updatedAt
+        - reason
+    RejectionReason:
+      type: string
+      enum:
+        - invalid
+        - missing_parent
+        - limit_reached
+    PushRequest:
+      type: object
+      properties:
+        records:
+          type: array
+          items:
+            $ref: "#/components/schemas/SyncRecord"
+          maxItems: 500
+      required:
+        - records
+    Entitlement:
+      type: object
+      properties:
+        pro:
+          type: boolean
+          description: Whether the paid tier is active at checkedAt
+        expiresAt:
+          type:
+            - string
+            - "null"
+          format: date-time
+        checkedAt:
+          type: string
+          format: date-time
+      required:
+        - pro
+        - expiresAt
+        - checkedAt
+    ReceiptRequest:
+      type: object
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+      required:
+        - receipt
+  parameters: {}
+paths:
+  /health:
+    get:
+      summary: Check the server and its database connection
+      security: []
+      responses:
+        "200":
+          description: Both are available
+          content:
+            application/json:
+              schema:
+                type: object
+                properties:
+                  status:
+                    type: string
+                    enum:
+                      - ok
+                required:
+                  - status
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /auth/code:
+    post:
+      summary: Email a sign-in code
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CodeRequest"
+      responses:
+        "204":
+          description: The code was sent, whether or not the account exists
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /auth/verify:
+    post:
+      summary: Sign in with an emailed code
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/VerifyRequest"
+      responses:
+        "200":
+          description: A new session
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /auth/social:
+    post:
+      summary: Sign in with an identity provider's ID token
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SocialRequest"
+      responses:
+        "200":
+          description: A new session
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Session"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /auth/session:
+    delete:
+      summary: Revoke the bearer token
+      responses:
+        "204":
+          description: The token is revoked
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /account:
+    delete:
+      summary: Delete the account with all its records, tokens and public links
+      responses:
+        "204":
+          description: The account is deleted
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /sync:
+    get:
+      summary: Pull the records written after a cursor
+      parameters:
+        - schema:
+            type:
+              - integer
+              - "null"
+            minimum: 0
+          required: false
+          name: since
+          in: query
+      responses:
+        "200":
+          description: One page of records, in revision order
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PullResponse"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+    post:
+      summary: Push a batch of records
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushRequest"
+      responses:
+        "200":
+          description: The stored row or a rejection for each record
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PushResponse"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /entitlement:
+    get:
+      summary: Get the account's tier
+      responses:
+        "200":
+          description: The current entitlement
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entitlement"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /entitlement/receipts:
+    post:
+      summary: Apply a store receipt
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReceiptRequest"
+      responses:
+        "200":
+          description: The resulting entitlement
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Entitlement"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+webhooks: {}

@@ -1,0 +1,5 @@
+import { applyMigrations } from "../src/db/migrations";
+import { runDatabaseCommand } from "./databaseCommand";
+
+await runDatabaseCommand(applyMigrations);
+console.log("The database schema is up to date");

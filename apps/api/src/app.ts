@@ -1,0 +1,32 @@
+import compression from "compression";
+import cors from "cors";
+import express, { type Express } from "express";
+import helmet from "helmet";
+import type { Dependencies } from "./dependencies";
+import { requireSession } from "./middleware/authentication";
+import { handleError, rejectUnknownRoute } from "./middleware/errorHandler";
+import { logRequests } from "./middleware/requestLogger";
+import { createAccountRouter } from "./routes/account";
+import { createAuthRouter } from "./routes/auth";
+import { createEntitlementRouter } from "./routes/entitlement";
+import { createHealthRouter } from "./routes/health";
+import { createSyncRouter } from "./routes/sync";
+
+export function createApp(dependencies: Dependencies): Express {
+  const { config, db, logger } = dependencies;
+  const app = express();
+  app.set("trust proxy", config.trustedProxyCount);
+  app.use(logRequests(logger), helmet(), cors({ origin: config.corsOrigins }), compression());
+
+  app.use(createHealthRouter(dependencies));
+  app.use(createAuthRouter(dependencies));
+
+  // Every router below this line is private.
+  app.use(requireSession(db));
+  app.use(createAccountRouter(dependencies));
+  app.use(createSyncRouter(dependencies));
+  app.use(createEntitlementRouter(dependencies));
+
+  app.use(rejectUnknownRoute, handleError);
+  return app;
+}
