@@ -1,0 +1,38 @@
+import type { RecordType } from "@tareline/core";
+import type { SyncRecord } from "@/api/schema.generated";
+
+type RecordsByType = { [Entry in SyncRecord as Entry["type"]]: Entry };
+
+export type RecordOf<Type extends RecordType> = RecordsByType[Type];
+
+/** The fields of a record that hold user data. */
+export type RecordFields<Type extends RecordType> = Omit<
+  RecordOf<Type>,
+  "type" | "id" | "updatedAt" | "deleted"
+>;
+
+/** A record before `saveRecords` stamps its `updatedAt`. */
+export type RecordDraft<Type extends RecordType = RecordType> = {
+  [Member in Type]: Omit<RecordOf<Member>, "updatedAt">;
+}[Type];
+
+/** Every record on the device, tombstones included, by type and id. */
+export type RecordTables = { [Type in RecordType]: Record<string, RecordOf<Type>> };
+
+export function createRecordTables(): RecordTables {
+  return {
+    userSettings: {},
+    hikerProfile: {},
+    gearItem: {},
+    trip: {},
+    kit: {},
+    pack: {},
+    kitItem: {},
+    packItem: {},
+  };
+}
+
+export function setRecord(tables: RecordTables, record: SyncRecord): void {
+  const table: Record<string, SyncRecord> = tables[record.type];
+  table[record.id] = record;
+}
