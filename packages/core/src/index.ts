@@ -1,3 +1,4 @@
+export * from "./artwork";
 export * from "./dates";
 export * from "./enums";
 export * from "./gear";
