@@ -628,6 +628,103 @@ components:
           minLength: 1
       required:
         - receipt
+    ShareLink:
+      type: object
+      properties:
+        slug:
+          type: string
+        url:
+          type: string
+          format: uri
+      required:
+        - slug
+        - url
+    PublicList:
+      type: object
+      properties:
+        tripName:
+          type: string
+        packName:
+          type: string
+        unitSystem:
+          type: string
+          enum:
+            - metric
+            - imperial
+          description: The units that the list is kept in
+        totals:
+          type: object
+          properties:
+            totalGrams:
+              type: number
+            baseGrams:
+              type: number
+            wornGrams:
+              type: number
+            consumableGrams:
+              type: number
+            packGrams:
+              type: number
+          required:
+            - totalGrams
+            - baseGrams
+            - wornGrams
+            - consumableGrams
+            - packGrams
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PublicListItem"
+      required:
+        - tripName
+        - packName
+        - unitSystem
+        - totals
+        - items
+    PublicListItem:
+      type: object
+      properties:
+        brand:
+          type: string
+        product:
+          type: string
+        category:
+          type: string
+          enum:
+            - shelter
+            - sleep
+            - pack
+            - cook
+            - water
+            - clothing
+            - electronics
+            - hygiene
+            - first_aid
+            - food
+            - other
+        weightGrams:
+          type: number
+          description: Weight of one unit
+        qty:
+          type: integer
+        worn:
+          type: boolean
+        wornQty:
+          type:
+            - integer
+            - "null"
+          description: Null means that all qty units are worn
+        consumable:
+          type: boolean
+      required:
+        - brand
+        - product
+        - category
+        - weightGrams
+        - qty
+        - worn
+        - wornQty
+        - consumable
   parameters: {}
 paths:
   /health:
@@ -827,4 +924,107 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/ErrorResponse"
+  /packs/{id}/share:
+    post:
+      summary: Create the public link of a pack, or return the existing one
+      description: 404 if the pack is unknown, deleted or another user's
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: The public link
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShareLink"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+    delete:
+      summary: Revoke the public link of a pack. Sharing it again creates a different
+        link
+      description: 404 if the pack is unknown, deleted or another user's
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "204":
+          description: The pack has no public link
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /public/{slug}:
+    get:
+      summary: Read a shared packing list
+      description: A deleted pack, a revoked link and an unknown slug all give the same 404
+      security: []
+      parameters:
+        - schema:
+            type: string
+          required: true
+          name: slug
+          in: path
+        - schema:
+            type: string
+            enum:
+              - metric
+              - imperial
+            description: Units of the HTML page. Defaults to the list's unitSystem
+          required: false
+          description: Units of the HTML page. Defaults to the list's unitSystem
+          name: units
+          in: query
+      responses:
+        "200":
+          description: "The list as a page, or as JSON for Accept: application/json"
+          content:
+            text/html:
+              schema:
+                type: string
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublicList"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /terms:
+    get:
+      summary: Read the terms of use
+      security: []
+      responses:
+        "200":
+          description: The terms of use
+          content:
+            text/html:
+              schema:
+                type: string
+  /privacy:
+    get:
+      summary: Read the privacy notice
+      security: []
+      responses:
+        "200":
+          description: The privacy notice
+          content:
+            text/html:
+              schema:
+                type: string
 webhooks: {}
