@@ -628,6 +628,389 @@ components:
           minLength: 1
       required:
         - receipt
+    CatalogPage:
+      type: object
+      properties:
+        products:
+          type: array
+          items:
+            $ref: "#/components/schemas/CatalogProduct"
+        nextCursor:
+          type:
+            - string
+            - "null"
+        totalCount:
+          type: integer
+          description: The count of matching products on all pages
+      required:
+        - products
+        - nextCursor
+        - totalCount
+    CatalogProduct:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        brand:
+          type: string
+        product:
+          type: string
+        category:
+          type: string
+          enum:
+            - shelter
+            - sleep
+            - pack
+            - cook
+            - water
+            - clothing
+            - electronics
+            - hygiene
+            - first_aid
+            - food
+            - other
+        productType:
+          type: string
+          pattern: ^[a-z0-9_]{1,40}$
+          description: A subdivision of a category, such as tent_2p or sleeping_pad
+        weightGrams:
+          type: number
+        priceCents:
+          type:
+            - integer
+            - "null"
+        currency:
+          type:
+            - string
+            - "null"
+        specs:
+          $ref: "#/components/schemas/ProductSpecs"
+        verified:
+          type: boolean
+          description: Whether weightGrams matches published specs
+        manufacturerUrl:
+          type:
+            - string
+            - "null"
+          format: uri
+      required:
+        - id
+        - brand
+        - product
+        - category
+        - productType
+        - weightGrams
+        - priceCents
+        - currency
+        - specs
+        - verified
+        - manufacturerUrl
+    ProductSpecs:
+      type: object
+      properties:
+        capacityPersons:
+          type: integer
+          exclusiveMinimum: 0
+        freestanding:
+          type: boolean
+        volumeL:
+          type: number
+          exclusiveMinimum: 0
+        rValue:
+          type: number
+          exclusiveMinimum: 0
+        temperatureRatingC:
+          type: number
+          description: As marketed; not a comfort rating
+        fill:
+          type: string
+          enum:
+            - down
+            - synthetic
+        fillPower:
+          type: integer
+          exclusiveMinimum: 0
+        fit:
+          type: string
+          enum:
+            - men
+            - women
+        dropMm:
+          type: number
+          minimum: 0
+          description: Heel-to-toe drop
+        lumens:
+          type: number
+          exclusiveMinimum: 0
+        capacityMah:
+          type: number
+          exclusiveMinimum: 0
+        outputW:
+          type: number
+          exclusiveMinimum: 0
+        flowRateLpm:
+          type: number
+          exclusiveMinimum: 0
+        fuelG:
+          type: number
+          exclusiveMinimum: 0
+          description: Net fuel in a canister
+        caloriesKcal:
+          type: number
+          minimum: 0
+          description: Energy of the whole item
+        servings:
+          type: number
+          exclusiveMinimum: 0
+        weightBasis:
+          type: string
+          enum:
+            - minimum
+            - packed
+            - pair
+            - each
+            - empty
+            - full
+            - net
+          description: What weightGrams includes
+      additionalProperties: false
+    ProductDetail:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        brand:
+          type: string
+        product:
+          type: string
+        category:
+          type: string
+          enum:
+            - shelter
+            - sleep
+            - pack
+            - cook
+            - water
+            - clothing
+            - electronics
+            - hygiene
+            - first_aid
+            - food
+            - other
+        productType:
+          type: string
+          pattern: ^[a-z0-9_]{1,40}$
+          description: A subdivision of a category, such as tent_2p or sleeping_pad
+        weightGrams:
+          type: number
+        priceCents:
+          type:
+            - integer
+            - "null"
+        currency:
+          type:
+            - string
+            - "null"
+        specs:
+          $ref: "#/components/schemas/ProductSpecs"
+        verified:
+          type: boolean
+          description: Whether weightGrams matches published specs
+        manufacturerUrl:
+          type:
+            - string
+            - "null"
+          format: uri
+        categoryStat:
+          $ref: "#/components/schemas/WeightStat"
+        typeStat:
+          anyOf:
+            - $ref: "#/components/schemas/WeightStat"
+            - type: "null"
+          description: Null where the product type has fewer than five products
+        weightDistribution:
+          type: array
+          items:
+            $ref: "#/components/schemas/WeightBin"
+          description: "The category's histogram: contiguous ascending bins, whose widths
+            can differ"
+      required:
+        - id
+        - brand
+        - product
+        - category
+        - productType
+        - weightGrams
+        - priceCents
+        - currency
+        - specs
+        - verified
+        - manufacturerUrl
+        - categoryStat
+        - typeStat
+        - weightDistribution
+    WeightStat:
+      type: object
+      properties:
+        medianGrams:
+          type: number
+        count:
+          type: integer
+      required:
+        - medianGrams
+        - count
+    WeightBin:
+      type: object
+      properties:
+        minGrams:
+          type: number
+        maxGrams:
+          type: number
+        count:
+          type: integer
+      required:
+        - minGrams
+        - maxGrams
+        - count
+      description: Includes minGrams. Only the last bin includes maxGrams
+    CategoryStatsResponse:
+      type: object
+      properties:
+        categories:
+          type: array
+          items:
+            $ref: "#/components/schemas/CategoryStat"
+      required:
+        - categories
+    CategoryStat:
+      type: object
+      properties:
+        category:
+          type: string
+          enum:
+            - shelter
+            - sleep
+            - pack
+            - cook
+            - water
+            - clothing
+            - electronics
+            - hygiene
+            - first_aid
+            - food
+            - other
+        medianGrams:
+          type: number
+        count:
+          type: integer
+        productTypes:
+          type: array
+          items:
+            $ref: "#/components/schemas/ProductTypeStat"
+      required:
+        - category
+        - medianGrams
+        - count
+        - productTypes
+    ProductTypeStat:
+      type: object
+      properties:
+        productType:
+          type: string
+          pattern: ^[a-z0-9_]{1,40}$
+          description: A subdivision of a category, such as tent_2p or sleeping_pad
+        medianGrams:
+          type: number
+        count:
+          type: integer
+      required:
+        - productType
+        - medianGrams
+        - count
+    TrailDetail:
+      type: object
+      properties:
+        name:
+          type: string
+        region:
+          type:
+            - string
+            - "null"
+        country:
+          type: string
+          description: ISO 3166-1 alpha-2 code
+        distanceKm:
+          type:
+            - number
+            - "null"
+        elevationGainM:
+          type:
+            - number
+            - "null"
+        terrain:
+          type:
+            - string
+            - "null"
+          enum:
+            - trail
+            - rough
+            - snow
+            - null
+        tempMinC:
+          type:
+            - number
+            - "null"
+        tempMaxC:
+          type:
+            - number
+            - "null"
+        isRoughEstimate:
+          type: boolean
+          description: Whether the gain is flagged uncertain or the temperatures
+            low-confidence
+      required:
+        - name
+        - region
+        - country
+        - distanceKm
+        - elevationGainM
+        - terrain
+        - tempMinC
+        - tempMaxC
+        - isRoughEstimate
+      description: Every value is valid in a Trip. Null means unknown
+    TrailSuggestionsResponse:
+      type: object
+      properties:
+        trails:
+          type: array
+          items:
+            $ref: "#/components/schemas/TrailSuggestion"
+      required:
+        - trails
+    TrailSuggestion:
+      type: object
+      properties:
+        name:
+          type: string
+        region:
+          type:
+            - string
+            - "null"
+        country:
+          type: string
+          description: ISO 3166-1 alpha-2 code
+        distanceKm:
+          type:
+            - number
+            - "null"
+      required:
+        - name
+        - region
+        - country
+        - distanceKm
     ShareLink:
       type: object
       properties:
@@ -918,6 +1301,181 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/Entitlement"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /catalog:
+    get:
+      summary: List or search catalog products
+      parameters:
+        - schema:
+            type: string
+            enum:
+              - shelter
+              - sleep
+              - pack
+              - cook
+              - water
+              - clothing
+              - electronics
+              - hygiene
+              - first_aid
+              - food
+              - other
+          required: false
+          name: category
+          in: query
+        - schema:
+            type: string
+            pattern: ^[a-z0-9_]{1,40}$
+            description: A subdivision of a category, such as tent_2p or sleeping_pad
+          required: false
+          description: A subdivision of a category, such as tent_2p or sleeping_pad
+          name: productType
+          in: query
+        - schema:
+            type: string
+            maxLength: 200
+          required: false
+          name: q
+          in: query
+        - schema:
+            type: string
+            enum:
+              - weight
+              - verified
+            default: weight
+            description: "weight: lightest first. verified: verified products first, then
+              lightest first"
+          required: false
+          description: "weight: lightest first. verified: verified products first, then
+            lightest first"
+          name: sort
+          in: query
+        - schema:
+            type: integer
+            minimum: 1
+            maximum: 1000
+            default: 50
+          required: false
+          name: limit
+          in: query
+        - schema:
+            type: string
+            description: nextCursor of the previous page
+          required: false
+          description: nextCursor of the previous page
+          name: cursor
+          in: query
+      responses:
+        "200":
+          description: One page of products
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CatalogPage"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /catalog/{id}:
+    get:
+      summary: Get a product with the weight statistics of its category and type
+      parameters:
+        - schema:
+            type: string
+            format: uuid
+          required: true
+          name: id
+          in: path
+      responses:
+        "200":
+          description: The product
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ProductDetail"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /categories/stats:
+    get:
+      summary: Get the median weight and product count of each category and product type
+      responses:
+        "200":
+          description: The categories that have products, in display order
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CategoryStatsResponse"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /trail:
+    get:
+      summary: Look up a trail by name or alias
+      description: Responds with 404 unless exactly one trail matches.
+      parameters:
+        - schema:
+            type: string
+            minLength: 1
+            maxLength: 200
+          required: true
+          name: name
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: start
+          in: query
+        - schema:
+            type: string
+            format: date
+          required: true
+          name: end
+          in: query
+      responses:
+        "200":
+          description: The trail, with its temperature normals averaged from start to end
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TrailDetail"
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ErrorResponse"
+  /trails:
+    get:
+      summary: Suggest trails for a partial name
+      parameters:
+        - schema:
+            type: string
+            maxLength: 200
+          required: true
+          name: q
+          in: query
+      responses:
+        "200":
+          description: The best matches first
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TrailSuggestionsResponse"
         default:
           description: Error
           content:
