@@ -1,6 +1,10 @@
 import { build } from "esbuild";
 import packageJson from "../package.json" with { type: "json" };
 
+// @tareline/core is TypeScript source, which Node cannot load. React is bundled to select its
+// production build, which renders several times faster, whatever NODE_ENV is at run time.
+const BUNDLED_PACKAGES = ["@tareline/core", "react", "react-dom"];
+
 await build({
   entryPoints: ["src/index.ts"],
   outdir: "dist",
@@ -9,6 +13,12 @@ await build({
   target: "node20",
   format: "esm",
   sourcemap: true,
-  // @tareline/core is TypeScript source, which Node cannot load, so it alone is bundled.
-  external: Object.keys(packageJson.dependencies).filter((name) => name !== "@tareline/core"),
+  external: Object.keys(packageJson.dependencies).filter(
+    (name) => !BUNDLED_PACKAGES.includes(name),
+  ),
+  define: { "process.env.NODE_ENV": '"production"' },
+  // react-dom loads Node's built-in modules with `require`, which an ES module lacks.
+  banner: {
+    js: 'import { createRequire } from "node:module"; const require = createRequire(import.meta.url);',
+  },
 });

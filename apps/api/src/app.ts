@@ -1,11 +1,11 @@
 import compression from "compression";
 import cors from "cors";
 import express, { type Express } from "express";
-import helmet from "helmet";
 import type { Dependencies } from "./dependencies";
 import { requireSession } from "./middleware/authentication";
 import { handleError, rejectUnknownRoute } from "./middleware/errorHandler";
 import { logRequests } from "./middleware/requestLogger";
+import { setSecurityHeaders } from "./middleware/securityHeaders";
 import { createAccountRouter } from "./routes/account";
 import { createAuthRouter } from "./routes/auth";
 import { createCatalogRouter } from "./routes/catalog";
@@ -21,7 +21,12 @@ export function createApp(dependencies: Dependencies): Express {
   const { config, db, logger } = dependencies;
   const app = express();
   app.set("trust proxy", config.trustedProxyCount);
-  app.use(logRequests(logger), helmet(), cors({ origin: config.corsOrigins }), compression());
+  app.use(
+    logRequests(logger),
+    setSecurityHeaders(),
+    cors({ origin: config.corsOrigins }),
+    compression(),
+  );
 
   app.use(createHealthRouter(dependencies));
   app.use(createAuthRouter(dependencies));
