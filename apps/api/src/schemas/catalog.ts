@@ -55,7 +55,11 @@ const catalogProductSchema = z
   .meta({ id: "CatalogProduct" });
 export type CatalogProduct = z.infer<typeof catalogProductSchema>;
 
-/** The sort keys of the previous page's last product, as `<verified>_<weightGrams>_<id>`. */
+/** Returns the cursor of the page that follows `product`, in the format that `cursorSchema` parses. */
+export function formatCursor(product: CatalogProduct): string {
+  return [product.verified, product.weightGrams, product.id].join("_");
+}
+
 const cursorSchema = z
   .string()
   .transform((cursor): unknown => cursor.split("_"))
