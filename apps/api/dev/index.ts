@@ -5,7 +5,9 @@ import type { Dependencies } from "../src/dependencies";
 import { readEnvironment } from "../src/lib/environment";
 import { createLogger } from "../src/lib/logger";
 import { runServer } from "../src/server";
+import { readReferenceData, seedReferenceData } from "../src/services/seed/referenceData";
 import { createDatabaseIfMissing, getDevDatabaseUrl } from "./databaseAdmin";
+import { seedDemoAccount } from "./demoAccount";
 import { consoleMailer, demoIdentityVerifier, fakePurchaseVerifier } from "./fakes";
 
 const environment = readEnvironment(
@@ -25,6 +27,8 @@ await createDatabaseIfMissing(databaseUrl).catch((error: NodeJS.ErrnoException) 
 const logger = createLogger().child({}, { level: "warn" });
 const db = openDatabase(databaseUrl, logger);
 await applyMigrations(db);
+await seedReferenceData(db, await readReferenceData());
+await seedDemoAccount(db);
 
 const dependencies: Dependencies = {
   config: {
