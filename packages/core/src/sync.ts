@@ -47,6 +47,6 @@ export function getParentReferences(record: ParentFields): RecordReference[] {
 }
 
 /** Returns a key that is unique among one user's records of all types. */
-export function getRecordKey(reference: RecordReference): string {
+export function getRecordKey(reference: { type: string; id: string }): string {
   return `${reference.type}:${reference.id}`;
 }

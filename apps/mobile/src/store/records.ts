@@ -11,6 +11,9 @@ export type RecordFields<Type extends RecordType> = Omit<
   "type" | "id" | "updatedAt" | "deleted"
 >;
 
+/** A record before `createRecord` assigns its id. */
+export type NewRecord = { [Type in RecordType]: { type: Type } & RecordFields<Type> }[RecordType];
+
 /** A record before `saveRecords` stamps its `updatedAt`. */
 export type RecordDraft<Type extends RecordType = RecordType> = {
   [Member in Type]: Omit<RecordOf<Member>, "updatedAt">;

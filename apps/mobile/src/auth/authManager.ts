@@ -1,0 +1,114 @@
+import { z } from "zod";
+import { deleteAccount, revokeSession } from "@/api/authApi";
+import type { Session } from "@/api/schema.generated";
+import { parseJson } from "@/lib/parseJson";
+import type { Services } from "@/services/types";
+import {
+  prepareStorageForSignIn,
+  removeSyncedData,
+  removeUserData,
+} from "@/store/persistence/userStorage";
+import { type Account, type AccountDependencies, openAccount } from "@/sync/account";
+
+export type AuthState =
+  | { status: "loading" }
+  | { status: "signedOut"; hasSessionExpired: boolean }
+  | { status: "signedIn"; account: Account };
+
+export interface AuthManager {
+  getState(): AuthState;
+  subscribe(listener: () => void): () => void;
+  /** Opens the stored session, if there is one. It needs no connection. */
+  restoreSession(): Promise<void>;
+  signIn(session: Session): Promise<void>;
+  /** Revokes the token and removes the synced records. Unsynced records stay on the device. */
+  signOut(account: Account): Promise<void>;
+  /** Deletes the account on the server, then on the device. Rejects if the server does not. */
+  deleteAccount(account: Account): Promise<void>;
+}
+
+const sessionSchema = z.object({
+  token: z.string(),
+  user: z.object({ id: z.string(), email: z.string().nullable() }),
+});
+
+export function createAuthManager(
+  dependencies: AccountDependencies & Pick<Services, "tokenStorage">,
+): AuthManager {
+  const { tokenStorage, keyValueStorage, crashReporter } = dependencies;
+  const listeners = new Set<() => void>();
+  let state: AuthState = { status: "loading" };
+  let lastTransition = Promise.resolve();
+
+  function setState(nextState: AuthState): void {
+    state = nextState;
+    for (const listener of listeners) listener();
+  }
+
+  /** Runs transitions in sequence, so that a sign-in never reads storage which a sign-out is clearing. */
+  function enqueueTransition(transition: () => Promise<void>): Promise<void> {
+    const result = lastTransition.then(transition);
+    lastTransition = result.catch(crashReporter.reportError);
+    return result;
+  }
+
+  async function openSession(session: Session): Promise<void> {
+    const account: Account = await openAccount(dependencies, session, () => {
+      enqueueTransition(() => closeSession(account, { hasSessionExpired: true }));
+    });
+    setState({ status: "signedIn", account });
+  }
+
+  async function closeSession(
+    account: Account,
+    cause: { hasSessionExpired: boolean },
+  ): Promise<void> {
+    // A late 401 for an earlier sign-in must not end the current one.
+    if (state.status !== "signedIn" || state.account !== account) return;
+    setState({ status: "signedOut", ...cause });
+    await account.persistor.stopPersisting();
+    await tokenStorage.removeValue();
+  }
+
+  return {
+    getState: () => state,
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    restoreSession: () =>
+      enqueueTransition(async () => {
+        // A session that cannot be decrypted or parsed is replaced by signing in again.
+        const text = await tokenStorage.readValue().catch(() => null);
+        const session = sessionSchema.safeParse(parseJson(text)).data;
+        if (session) await openSession(session);
+        else setState({ status: "signedOut", hasSessionExpired: false });
+      }),
+
+    signIn: (session) =>
+      enqueueTransition(async () => {
+        if (state.status === "signedIn") return;
+        await prepareStorageForSignIn(keyValueStorage, session.user.id);
+        await tokenStorage.writeValue(JSON.stringify(session));
+        await openSession(session);
+      }),
+
+    signOut: (account) =>
+      enqueueTransition(async () => {
+        await closeSession(account, { hasSessionExpired: false });
+        // Offline, revocation fails. The token then exists nowhere, and expires on the server.
+        revokeSession(account.api).catch(() => undefined);
+        await removeSyncedData(keyValueStorage, account.user.id);
+      }),
+
+    async deleteAccount(account) {
+      await deleteAccount(account.api);
+      await enqueueTransition(async () => {
+        await closeSession(account, { hasSessionExpired: false });
+        await removeUserData(keyValueStorage, account.user.id);
+      });
+    },
+  };
+}
