@@ -1,1 +1,53 @@
-export const gear = {} as const;
+export const gear = {
+  addItem: "Add item",
+  newItem: "New item",
+  editItem: "Edit item",
+  kits: "Kits",
+  removed: "Removed {{name}}",
+  search: "Search your gear",
+  owned: "Owned",
+  wishlist: "Wishlist",
+  sort: { title: "Sort", name: "By name", weight: "Heaviest first" },
+  empty: {
+    title: "No gear yet",
+    message: "Add your first item, or bring in a list from LighterPack or a spreadsheet.",
+    import: "Import",
+  },
+  noResults: { title: "No matching gear", message: "Try other words, or change the filters." },
+  noWishlist: {
+    title: "Your wishlist is empty",
+    message: "Gear you want but don’t own yet shows up here.",
+  },
+  noOwned: { title: "Nothing you own yet", message: "Add an item, or look under Wishlist." },
+  picker: {
+    alreadyAdded: "Added",
+    confirm_zero: "Add items",
+    confirm_one: "Add {{count}} item",
+    confirm_other: "Add {{count}} items",
+  },
+  fields: {
+    brand: "Brand",
+    product: "Product",
+    weight: "Weight",
+    price: "Price",
+    currency: "Currency",
+    category: "Category",
+    consumable: "Consumable",
+    notes: "Notes",
+  },
+  errors: {
+    name: "Enter a brand or a product",
+    weight: "Enter a weight from 0 to {{max}}",
+    price: "Enter a price from 0 to {{max}}",
+  },
+  usage: {
+    title: "Used in",
+    hint: "Saving changes this item in all of them.",
+  },
+  delete: {
+    action: "Delete item",
+    title: "Delete “{{name}}”?",
+    message: "It will be removed from your closet.",
+    messageWithUsage: "It will be removed from your closet and from: {{names}}.",
+  },
+} as const;
