@@ -1,0 +1,1 @@
+export { NewGearItemScreen as default } from "@/gear/NewGearItemScreen";

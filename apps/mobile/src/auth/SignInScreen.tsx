@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppMark } from "@/components/AppMark";
+import { Column } from "@/components/layout/Flex";
+import { Screen } from "@/components/layout/Screen";
+import { ScrollContent } from "@/components/layout/ScrollContent";
+import { Notice } from "@/components/Notice";
+import { Text } from "@/components/Text";
+import { spacing } from "@/theme/tokens";
+import { useAuthState } from "./AuthProvider";
+import { EmailForm } from "./EmailForm";
+import { ProviderButtons } from "./ProviderButtons";
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const authState = useAuthState();
+  const hasSessionExpired = authState.status === "signedOut" && authState.hasSessionExpired;
+
+  return (
+    <Screen hasContours>
+      <ScrollContent contentContainerStyle={styles.content}>
+        <AppMark />
+        <Column gap="xs" style={styles.introduction}>
+          <Text variant="wordmark" role="heading">
+            {t("common.appName")}
+          </Text>
+          <Text variant="lead" color="textSecondary">
+            {t("auth.tagline")}
+          </Text>
+        </Column>
+        {hasSessionExpired && <Notice message={t("auth.sessionExpired")} />}
+        <EmailForm />
+        <ProviderButtons />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: "center", paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
+  introduction: { marginBottom: spacing.xl },
+});

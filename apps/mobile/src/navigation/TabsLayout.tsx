@@ -1,0 +1,43 @@
+import { Tabs } from "expo-router/js-tabs";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "@/components/Icon";
+import { playSelectionHaptic } from "@/lib/haptics";
+import { colors, sizes } from "@/theme/tokens";
+import { typography } from "@/theme/typography";
+
+const TABS = [
+  { name: "index", titleKey: "common.tabs.closet", icon: "wardrobe-outline" },
+  { name: "trips", titleKey: "common.tabs.trips", icon: "image-filter-hdr-outline" },
+  { name: "research", titleKey: "common.tabs.research", icon: "feather" },
+  { name: "settings", titleKey: "common.tabs.settings", icon: "cog-outline" },
+] as const;
+
+export function TabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenListeners={{ tabPress: playSelectionHaptic }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: [typography.smallLabel, { fontWeight: "normal" }],
+        tabBarStyle: { height: sizes.listRow + insets.bottom },
+      }}
+    >
+      {TABS.map((tab) => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          options={{
+            title: t(tab.titleKey),
+            tabBarIcon: ({ color, size }) => <Icon name={tab.icon} color={color} size={size} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

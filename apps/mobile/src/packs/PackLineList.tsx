@@ -1,0 +1,60 @@
+import { formatWeight, getLineGrams, sumBy } from "@tareline/core";
+import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import type { Pack } from "@/api/schema.generated";
+import { CategoryList } from "@/components/lists/CategoryList";
+import type { SortOrder } from "@/gear/gearFilter";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnitSystem } from "@/store/unitSystem";
+import { useManualSync } from "@/sync/useManualSync";
+import { PackLineRow } from "./PackLineRow";
+import { PackListHeader } from "./PackListHeader";
+import type { PackLine } from "./packSelectors";
+
+interface PackLineListProps {
+  pack: Pack;
+  lines: PackLine[];
+  sortOrder: SortOrder;
+  onSummaryVisibilityChange(isVisible: boolean): void;
+}
+
+/** The scroll offset at which the summary's base weight has left the screen. */
+const SUMMARY_SCROLL_OFFSET = 90;
+
+function renderLine(line: PackLine): ReactElement {
+  return <PackLineRow line={line} />;
+}
+
+export function PackLineList({
+  pack,
+  lines,
+  sortOrder,
+  onSummaryVisibilityChange,
+}: PackLineListProps): ReactNode {
+  const unitSystem = useAppSelector(selectUnitSystem);
+  const { isSyncing, startSync } = useManualSync();
+  const summarizeGroup = useCallback(
+    (groupLines: PackLine[]) => formatWeight(sumBy(groupLines, getLineGrams), unitSystem),
+    [unitSystem],
+  );
+  const sortedLines = useMemo(
+    () =>
+      sortOrder === "weight"
+        ? [...lines].sort((left, right) => getLineGrams(right) - getLineGrams(left))
+        : lines,
+    [lines, sortOrder],
+  );
+
+  return (
+    <CategoryList
+      items={sortedLines}
+      renderItem={renderLine}
+      summarizeGroup={summarizeGroup}
+      ListHeaderComponent={<PackListHeader pack={pack} lines={lines} />}
+      isRefreshing={isSyncing}
+      onRefresh={startSync}
+      onScroll={({ nativeEvent }) =>
+        onSummaryVisibilityChange(nativeEvent.contentOffset.y < SUMMARY_SCROLL_OFFSET)
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import type { Pack } from "@/api/schema.generated";
+import { PillButton } from "@/components/controls/Chip";
+import { Column, Row } from "@/components/layout/Flex";
+import { Text } from "@/components/Text";
+import { formatCost } from "@/gear/prices";
+import { joinDetails } from "@/lib/joinDetails";
+import { OverLimitTag } from "@/sync/OverLimitTag";
+import { spacing } from "@/theme/tokens";
+import { PackSummaryCard } from "./PackSummaryCard";
+import type { PackLine } from "./packSelectors";
+
+export function PackListHeader({ pack, lines }: { pack: Pack; lines: PackLine[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <OverLimitTag record={pack} />
+      <PackSummaryCard lines={lines} />
+      <Row style={styles.footer}>
+        <Text variant="caption" color="textMuted" style={styles.summary}>
+          {joinDetails(t("common.itemCount", { count: lines.length }), formatCost(lines))}
+        </Text>
+        <PillButton
+          icon="feather"
+          label={t("packs.weightSavings")}
+          onPress={() => router.push(`/packs/${pack.id}/weight-savings`)}
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
+  summary: { flex: 1 },
+});

@@ -1,0 +1,90 @@
+import {
+  formatMeasurement,
+  formatNumber,
+  getDisplayValue,
+  type Measurement,
+  type TrailField,
+} from "@tareline/core";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Trip } from "@/api/schema.generated";
+import { Card } from "@/components/Card";
+import { Touchable } from "@/components/controls/Touchable";
+import { Column, Row } from "@/components/layout/Flex";
+import { StatTile } from "@/components/StatTile";
+import { Text } from "@/components/Text";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnitSystem } from "@/store/unitSystem";
+
+export function TrailCard({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const unitSystem = useAppSelector(selectUnitSystem);
+
+  function formatValue(measurement: Measurement, metricValue: number | null): string | null {
+    return metricValue === null ? null : formatMeasurement(measurement, metricValue, unitSystem);
+  }
+
+  function formatTemperatures(): string | null {
+    const max = formatValue("temperature", trip.tempMaxC);
+    if (trip.tempMinC === null) return max && t("trips.temperatureUpTo", { max });
+    if (max === null)
+      return t("trips.temperatureFrom", {
+        min: formatMeasurement("temperature", trip.tempMinC, unitSystem),
+      });
+    const min = formatNumber(getDisplayValue("temperature", trip.tempMinC, unitSystem));
+    return t("trips.temperatureRange", { min, max });
+  }
+
+  function renderTile(label: string, value: string | null, fields: TrailField[]): ReactNode {
+    const isAutoFilled = fields.some((field) => trip.autoFilled.includes(field));
+    return (
+      <StatTile
+        label={label}
+        value={value ?? t("trips.notSet")}
+        valueColor={value === null ? "textMuted" : "text"}
+        tag={isAutoFilled ? t("trips.autoFilled") : undefined}
+      />
+    );
+  }
+
+  return (
+    <Card hasContours>
+      <Column gap="xs">
+        <Text variant="eyebrow" color="accent">
+          {t("trips.trail")}
+        </Text>
+        <Text variant="heading" color={trip.trailName ? "text" : "textMuted"}>
+          {trip.trailName || t("trips.noTrailName")}
+        </Text>
+      </Column>
+      <Touchable
+        accessibilityHint={t("trips.editTrip")}
+        onPress={() => router.push(`/trips/${trip.id}/edit`)}
+      >
+        <Column gap="sm">
+          <Row isWrapping>
+            {renderTile(t("trips.fields.distanceKm"), formatValue("distance", trip.distanceKm), [
+              "distanceKm",
+            ])}
+            {renderTile(t("trips.tiles.gain"), formatValue("elevation", trip.elevationGainM), [
+              "elevationGainM",
+            ])}
+          </Row>
+          <Row isWrapping>
+            {renderTile(
+              t("trips.fields.terrain"),
+              trip.terrain && t(`trips.terrains.${trip.terrain}`),
+              ["terrain"],
+            )}
+            {renderTile(t("trips.tiles.temperature"), formatTemperatures(), [
+              "tempMinC",
+              "tempMaxC",
+            ])}
+            {renderTile(t("trips.fields.pace"), t(`trips.paces.${trip.pace}`), [])}
+          </Row>
+        </Column>
+      </Touchable>
+    </Card>
+  );
+}

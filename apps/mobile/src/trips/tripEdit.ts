@@ -1,0 +1,44 @@
+import type { TrailField } from "@tareline/core";
+import type { RecordFields } from "@/store/records";
+
+type TripChanges = Partial<RecordFields<"trip">>;
+
+const TEMPERATURE_FIELDS: readonly TrailField[] = ["tempMinC", "tempMaxC"];
+
+/**
+ * Completes the user's `changes` with their effect on auto-filled fields. An edited field becomes
+ * the user's own, and a value looked up for another trail or other dates is cleared.
+ */
+export function completeTripChanges(trip: RecordFields<"trip">, changes: TripChanges): TripChanges {
+  const editedTrip = { ...trip, ...changes };
+  const hasNewTrail = editedTrip.trailName !== trip.trailName;
+  const hasNewDates =
+    editedTrip.startDate !== trip.startDate || editedTrip.endDate !== trip.endDate;
+
+  const clearedValues: TripChanges = {};
+  const autoFilled: TrailField[] = [];
+  for (const field of trip.autoFilled) {
+    if (field in changes) continue;
+    if (hasNewTrail || (hasNewDates && TEMPERATURE_FIELDS.includes(field)))
+      clearedValues[field] = null;
+    else autoFilled.push(field);
+  }
+  return { ...changes, ...clearedValues, autoFilled };
+}
+
+/** Returns the fields of a one-day trip on `date` that has no trail details. */
+export function buildBlankTrip(name: string, date: string): RecordFields<"trip"> {
+  return {
+    name,
+    startDate: date,
+    endDate: date,
+    trailName: null,
+    distanceKm: null,
+    elevationGainM: null,
+    terrain: null,
+    tempMinC: null,
+    tempMaxC: null,
+    pace: "moderate",
+    autoFilled: [],
+  };
+}
