@@ -1,0 +1,85 @@
+import { randomUUID } from "node:crypto";
+import { fileURLToPath } from "node:url";
+import { createSession } from "@api/src/services/sessions";
+import { pullRecords } from "@api/src/services/sync/pull";
+import { pushRecords } from "@api/src/services/sync/push";
+import { ensureUserByEmail } from "@api/src/services/users";
+import { startPreviewServer } from "@api/tests/support/previewServer";
+import { createTestDatabase } from "@api/tests/support/testDatabase";
+import { test as baseTest, expect } from "@playwright/test";
+import { buildUserSettings } from "@tareline/core/test";
+
+const PREVIEW_DIRECTORY = fileURLToPath(new URL("../../apps/mobile/dev/dist", import.meta.url));
+
+export function generateEmail() {
+  return `${randomUUID().slice(0, 8)}@example.com`;
+}
+
+/** Returns the account of `email`, with functions that read and write its records on the server. */
+export async function openServerAccount({ db }, email) {
+  const user = await ensureUserByEmail(db, email);
+  return {
+    user,
+    async pushRecords(...records) {
+      const { rejectedRecords } = await pushRecords(db, user.id, records);
+      expect(rejectedRecords).toEqual([]);
+    },
+    /** Returns the undeleted records of `type` in the first page of a pull. */
+    async listRecords(type) {
+      const { records } = await pullRecords(db, user.id, 0);
+      return records.filter((record) => record.type === type && !record.deleted);
+    },
+    /** Signs `page` in with a session of its own, waits for the first sync and opens `path`. */
+    async openApp(page, path = "/") {
+      const session = JSON.stringify(await createSession(db, user));
+      await page.goto("/metadata.json");
+      await page.evaluate((value) => localStorage.setItem("session", value), session);
+      await page.goto("/");
+      await waitForStoredCursor(page);
+      if (path !== "/") await page.goto(path);
+    },
+  };
+}
+
+/** Waits until the preview has stored a sync cursor, which it writes after the records. */
+async function waitForStoredCursor(page) {
+  const listKeys = () =>
+    new Promise((resolve) => {
+      indexedDB.open("keyval-store").onsuccess = ({ target }) => {
+        const request = target.result.transaction("keyval").objectStore("keyval").getAllKeys();
+        request.onsuccess = () => resolve(request.result);
+      };
+    });
+  await expect.poll(() => page.evaluate(listKeys)).toContainEqual(expect.stringMatching(/checkpoint$/));
+}
+
+export const test = baseTest.extend({
+  /** The real API on a new database, shared by the tests of one worker. */
+  server: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads fixture dependencies from this pattern.
+    async ({}, use) => {
+      const { db, dropTestDatabase } = await createTestDatabase();
+      const { stopServer, ...server } = await startPreviewServer(db, PREVIEW_DIRECTORY);
+      await use({ ...server, db });
+      await stopServer();
+      await dropTestDatabase();
+    },
+    { scope: "worker" },
+  ],
+
+  baseURL: ({ server }, use) => use(server.url),
+
+  /** A new account that has chosen metric units. */
+  account: async ({ server }, use) => {
+    const account = await openServerAccount(server, generateEmail());
+    await account.pushRecords(buildUserSettings(account.user.id));
+    await use(account);
+  },
+
+  /** A page with storage of its own, as on another phone. */
+  secondPage: async ({ browser }, use) => {
+    const context = await browser.newContext();
+    await use(await context.newPage());
+    await context.close();
+  },
+});
