@@ -20,6 +20,10 @@ export default defineConfig({
   projects: [
     { name: "browser", testDir: "browser" },
     { name: "screenshots-390x844", testDir: "screenshots", use: { deviceScaleFactor: 2 } },
-    { name: "screenshots-320x640", testDir: "screenshots", use: { deviceScaleFactor: 2, viewport: { width: 320, height: 640 } } },
+    {
+      name: "screenshots-320x640",
+      testDir: "screenshots",
+      use: { deviceScaleFactor: 2, viewport: { width: 320, height: 640 } },
+    },
   ],
 });

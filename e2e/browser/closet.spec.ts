@@ -32,7 +32,12 @@ test("an item survives a reload while the server is unreachable", async ({ page,
   await expect(page.getByRole("button", { name: "Tent 1.20 kg" })).toBeVisible();
 });
 
-test("an item appears on a second device that signs in", async ({ page, secondPage, server, account }) => {
+test("an item appears on a second device that signs in", async ({
+  page,
+  secondPage,
+  server,
+  account,
+}) => {
   await account.openApp(page);
   await addTent(page);
   await expect.poll(() => account.listRecords("gearItem")).toHaveLength(1);

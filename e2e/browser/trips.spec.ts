@@ -17,7 +17,8 @@ test("acceptance 2: a pack shows its total, worn and base weight", async ({ page
   await pressButton(page, "Add pack");
   await pressButton(page, "Create pack");
   await pressButton(page, "Add gear");
-  for (const name of ["Tent", "Jacket", "Meals"]) await page.getByRole("checkbox", { name }).click();
+  for (const name of ["Tent", "Jacket", "Meals"])
+    await page.getByRole("checkbox", { name }).click();
   await pressButton(page, "Add 3 items");
 
   await page.getByRole("checkbox", { name: "Worn: Jacket" }).click();
@@ -51,7 +52,9 @@ for (const timezoneId of ["America/Los_Angeles", "Pacific/Auckland"]) {
       await pressButton(page, "Done");
       await pressButton(page, "Save");
 
-      await expect.poll(() => account.listRecords("trip")).toMatchObject([{ startDate: "2027-07-14", endDate: "2027-07-17" }]);
+      await expect
+        .poll(() => account.listRecords("trip"))
+        .toMatchObject([{ startDate: "2027-07-14", endDate: "2027-07-17" }]);
     });
   });
 }

@@ -25,7 +25,12 @@ test("empty closet", async ({ page, account }) => {
 });
 
 test("full closet", async ({ page, account }) => {
-  const wishlistItem = buildGearItem({ product: LONGEST_NAME, isWishlist: true, priceCents: 84_900, currency: "EUR" });
+  const wishlistItem = buildGearItem({
+    product: LONGEST_NAME,
+    isWishlist: true,
+    priceCents: 84_900,
+    currency: "EUR",
+  });
   await account.pushRecords(...buildSampleTrip().records, wishlistItem);
   await account.openApp(page);
   await captureScreen(page, "closet", "Solo Mid tent");

@@ -27,10 +27,26 @@ test("first trip", async ({ page, account }) => {
 });
 
 test("planned trips", async ({ page, account }) => {
-  const trail = { trailName: "Rae Lakes Loop", distanceKm: 66, elevationGainM: 2300, terrain: "trail", tempMinC: 5, tempMaxC: 21 };
+  const trail = {
+    trailName: "Rae Lakes Loop",
+    distanceKm: 66,
+    elevationGainM: 2300,
+    terrain: "trail",
+    tempMinC: 5,
+    tempMaxC: 21,
+  };
   await account.pushRecords(
-    ...buildSampleTrip({ ...trail, autoFilled: ["elevationGainM", "terrain", "tempMinC", "tempMaxC"], startDate: getRelativeDate(12), endDate: getRelativeDate(15) }).records,
-    ...buildSampleTrip({ name: "Coast weekend", startDate: getRelativeDate(-60), endDate: getRelativeDate(-59) }).records,
+    ...buildSampleTrip({
+      ...trail,
+      autoFilled: ["elevationGainM", "terrain", "tempMinC", "tempMaxC"],
+      startDate: getRelativeDate(12),
+      endDate: getRelativeDate(15),
+    }).records,
+    ...buildSampleTrip({
+      name: "Coast weekend",
+      startDate: getRelativeDate(-60),
+      endDate: getRelativeDate(-59),
+    }).records,
   );
   await account.openApp(page, "/trips");
   await captureScreen(page, "trips", "Past trips");
@@ -44,7 +60,12 @@ test("planned trips", async ({ page, account }) => {
 
 test("pack editor", async ({ page, account }) => {
   const { pack, records } = buildSampleTrip();
-  const longItem = buildGearItem({ product: LONGEST_NAME, category: "other", weightGrams: 12, isWishlist: true });
+  const longItem = buildGearItem({
+    product: LONGEST_NAME,
+    category: "other",
+    weightGrams: 12,
+    isWishlist: true,
+  });
   await account.pushRecords(...records, longItem, buildPackItem(pack, longItem, { qty: 99 }));
   await account.openApp(page, `/packs/${pack.id}`);
   await captureScreen(page, "pack", "Base weight");

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { fileURLToPath } from "node:url";
+import { readReferenceData, seedReferenceData } from "@api/src/services/seed/referenceData";
 import { createSession } from "@api/src/services/sessions";
 import { pullRecords } from "@api/src/services/sync/pull";
 import { pushRecords } from "@api/src/services/sync/push";
@@ -50,15 +51,20 @@ async function waitForStoredCursor(page) {
         request.onsuccess = () => resolve(request.result);
       };
     });
-  await expect.poll(() => page.evaluate(listKeys)).toContainEqual(expect.stringMatching(/checkpoint$/));
+  await expect
+    .poll(() => page.evaluate(listKeys))
+    .toContainEqual(expect.stringMatching(/checkpoint$/));
 }
 
 export const test = baseTest.extend({
+  /** Catalog and trail rows to seed in place of the real ones. Set it with `test.use`. */
+  referenceData: [null, { scope: "worker", option: true }],
+
   /** The real API on a new database, shared by the tests of one worker. */
   server: [
-    // biome-ignore lint/correctness/noEmptyPattern: Playwright reads fixture dependencies from this pattern.
-    async ({}, use) => {
+    async ({ referenceData }, use) => {
       const { db, dropTestDatabase } = await createTestDatabase();
+      await seedReferenceData(db, referenceData ?? (await readReferenceData()));
       const { stopServer, ...server } = await startPreviewServer(db, PREVIEW_DIRECTORY);
       await use({ ...server, db });
       await stopServer();

@@ -6,7 +6,8 @@ const OUTPUT_DIRECTORY = fileURLToPath(new URL("../../screenshots", import.meta.
 const RENDER_DELAY_MS = 400;
 
 /** An 80-character name, the longest that the app accepts. */
-export const LONGEST_NAME = "Four-season expedition tunnel tent with extended vestibule and snow skirts, 2027";
+export const LONGEST_NAME =
+  "Four-season expedition tunnel tent with extended vestibule and snow skirts, 2027";
 
 /** Waits for `expectedText`, then writes `screenshots/<width>x<height>/<name>.png`. */
 export async function captureScreen(page, name, expectedText) {

@@ -1,0 +1,42 @@
+import { buildTrip } from "@tareline/core/test";
+import { completeTripChanges } from "./tripEdit";
+
+const trip = buildTrip({
+  trailName: "Rae Lakes Loop",
+  distanceKm: 0,
+  elevationGainM: 2300,
+  tempMinC: 5,
+  autoFilled: ["elevationGainM", "tempMinC"],
+});
+
+describe("completeTripChanges", () => {
+  it("removes an edited field from autoFilled", () => {
+    expect(completeTripChanges(trip, { tempMinC: 0 })).toEqual({
+      tempMinC: 0,
+      autoFilled: ["elevationGainM"],
+    });
+  });
+
+  it("clears only the auto-filled fields when the trail changes", () => {
+    expect(completeTripChanges(trip, { trailName: "JMT" })).toEqual({
+      trailName: "JMT",
+      elevationGainM: null,
+      tempMinC: null,
+      autoFilled: [],
+    });
+  });
+
+  it("clears only the auto-filled temperatures when the dates change", () => {
+    expect(completeTripChanges(trip, { endDate: "2027-08-01" })).toEqual({
+      endDate: "2027-08-01",
+      tempMinC: null,
+      autoFilled: ["elevationGainM"],
+    });
+  });
+
+  it("keeps a value that is entered together with a new trail", () => {
+    expect(
+      completeTripChanges(trip, { trailName: "JMT", elevationGainM: 900 }).elevationGainM,
+    ).toBe(900);
+  });
+});

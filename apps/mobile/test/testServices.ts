@@ -1,0 +1,31 @@
+import { createMemoryStorage, createMemoryTokenStorage } from "./memoryStorage";
+
+export function createFakeNetworkMonitor() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitChange(isConnected) {
+      for (const listener of listeners) listener(isConnected);
+    },
+  };
+}
+
+export function createTestServices(overrides = {}) {
+  return {
+    apiUrl: "https://api.test",
+    billing: { getOffers: async () => [], getEntitlement: async () => null },
+    identityProviders: [],
+    tokenStorage: createMemoryTokenStorage(),
+    keyValueStorage: createMemoryStorage(),
+    fileService: { pickFile: jest.fn(), shareCsv: jest.fn(), sharePng: jest.fn() },
+    photoLibrary: { saveImage: jest.fn(async () => "saved") },
+    networkMonitor: createFakeNetworkMonitor(),
+    crashReporter: { reportError: jest.fn() },
+    generateId: () => crypto.randomUUID(),
+    getTimeMs: () => Date.now(),
+    ...overrides,
+  };
+}
