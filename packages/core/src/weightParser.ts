@@ -16,7 +16,7 @@ export interface WeightTerm {
 }
 
 /** The unit that may follow each major unit in a compound weight such as "1 lb 4 oz". */
-const MINOR_UNITS: Partial<Record<WeightUnit, WeightUnit>> = { lb: "oz", kg: "g" };
+export const MINOR_UNITS: Partial<Record<WeightUnit, WeightUnit>> = { lb: "oz", kg: "g" };
 
 /**
  * Splits "450", "1.2 kg" or "1 lb 4 oz" into terms, leaving the amounts unparsed.

@@ -27,8 +27,12 @@ const UNIT_SPELLINGS: Record<WeightUnit, readonly string[]> = {
   lb: ["lb", "lbs", "pound", "pounds"],
 };
 
+const UNITS_BY_SPELLING = new Map(
+  WEIGHT_UNITS.flatMap((unit) => UNIT_SPELLINGS[unit].map((spelling) => [spelling, unit] as const)),
+);
+
 /** Returns the unit that `text` names, ignoring case, padding and a final period, or null. */
 export function parseWeightUnit(text: string): WeightUnit | null {
   const spelling = text.trim().toLowerCase().replace(/\.$/, "");
-  return WEIGHT_UNITS.find((unit) => UNIT_SPELLINGS[unit].includes(spelling)) ?? null;
+  return UNITS_BY_SPELLING.get(spelling) ?? null;
 }
