@@ -1,0 +1,34 @@
+import { calculatePackTotals, type PackTotals } from "@tareline/core";
+import { skipRow } from "./parseRow";
+import type { ImportPreview, ItemRow, PreviewRow, SkippedRow } from "./types";
+
+interface ImportSummary {
+  /** The rows to import, including those already in the closet, which still join the pack. */
+  itemRows: ItemRow[];
+  skippedRows: SkippedRow[];
+  counts: Record<PreviewRow["status"], number>;
+  totals: PackTotals;
+}
+
+/** Applies the user's selection to `preview`, without parsing again. */
+export function summarizePreview(
+  preview: ImportPreview,
+  untickedRowNumbers: ReadonlySet<number> = new Set(),
+): ImportSummary {
+  const itemRows: ItemRow[] = [];
+  const skippedRows: SkippedRow[] = [];
+  for (const row of preview.rows) {
+    if (row.status === "skipped") skippedRows.push(row);
+    else if (untickedRowNumbers.has(row.rowNumber)) {
+      skippedRows.push(skipRow(row, { code: "unticked" }));
+    } else itemRows.push(row);
+  }
+  const counts = { ready: 0, adjusted: 0, inCloset: 0, skipped: skippedRows.length };
+  for (const row of itemRows) counts[row.status] += 1;
+  return {
+    itemRows,
+    skippedRows,
+    counts,
+    totals: calculatePackTotals(itemRows.map((row) => row.item)),
+  };
+}
