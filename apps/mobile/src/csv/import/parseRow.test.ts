@@ -80,6 +80,7 @@ describe("prices", () => {
     ["CHF 1'200.50", 120_050, "CHF"],
     ["Fr. 12.50", 1250, "CHF"],
     ["Fr.12", 1200, "CHF"],
+    ["1.2495E+03", 124_950, "EUR"],
     ["19.99", 1999, "EUR"],
   ])("reads %s under a header in euros", (text, priceCents, currency) => {
     expect(previewCsv(`name;g;Price (€)\nPot;80;${text}`).items).toMatchObject([

@@ -7,7 +7,7 @@ import type { DecimalMark, ImportItem, RowContext, TableRow } from "../types";
 
 /** An amount between optional currency texts. A final ",-" means no cents. */
 const PRICE_PATTERN =
-  /^([a-zA-Z]+\.\s*|[^\d.,+−-]*)([-+−]?[.,]?\d(?:[\d.,\s'’]*\d)?)(?:[.,][-–])?(\D*)$/;
+  /^([a-zA-Z]+\.\s*|[^\d.,+−-]*)([-+−]?[.,]?\d(?:[\d.,\s'’]*\d)?(?:[eE][-+]?\d+)?)(?:[.,][-–])?(\D*)$/;
 /** The accounting format of a cell without an amount: "$ -". */
 const EMPTY_PRICE_PATTERN = /^[$€£\s-]+$/;
 const CURRENCY_CODE_PATTERN = /^[a-z]{3}$/i;
