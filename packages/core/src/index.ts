@@ -1,4 +1,5 @@
 export * from "./artwork";
+export * from "./calories";
 export * from "./dates";
 export * from "./enums";
 export * from "./gear";
