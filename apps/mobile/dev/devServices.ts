@@ -1,7 +1,8 @@
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-import { billing } from "@/services/device/billing";
 import type { IdentityProvider, Services } from "@/services/types";
+import { registerBillingControls } from "./billingControls";
+import { createFakeBilling } from "./fakeBilling";
 
 const API_PORT = 3000;
 
@@ -27,6 +28,8 @@ async function loadPlatformServices(apiUrl: string): Promise<Omit<Services, "bil
 
 export async function loadDevServices(): Promise<Services> {
   const services = await loadPlatformServices(getApiUrl());
+  const billing = createFakeBilling(services);
+  registerBillingControls(billing);
   return {
     ...services,
     billing,

@@ -1,3 +1,4 @@
+import { createFakeBilling } from "../dev/fakeBilling";
 import { createMemoryStorage, createMemoryTokenStorage } from "./memoryStorage";
 
 export function createFakeNetworkMonitor() {
@@ -14,9 +15,8 @@ export function createFakeNetworkMonitor() {
 }
 
 export function createTestServices(overrides = {}) {
-  return {
+  const services = {
     apiUrl: "https://api.test",
-    billing: { getOffers: async () => [], getEntitlement: async () => null },
     identityProviders: [],
     tokenStorage: createMemoryTokenStorage(),
     keyValueStorage: createMemoryStorage(),
@@ -28,4 +28,5 @@ export function createTestServices(overrides = {}) {
     getTimeMs: () => Date.now(),
     ...overrides,
   };
+  return { billing: createFakeBilling(services), ...services };
 }

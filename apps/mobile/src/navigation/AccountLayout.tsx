@@ -1,6 +1,7 @@
 import { type NativeStackNavigationOptions, Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { useAuthState } from "@/auth/AuthProvider";
+import { useEntitlementRefresh } from "@/billing/useEntitlementRefresh";
 import { OverlayProvider } from "@/components/overlays/OverlayProvider";
 import { ToastProvider } from "@/components/overlays/ToastProvider";
 import { useAppSelector } from "@/store/hooks";
@@ -36,6 +37,7 @@ export function AccountLayout(): ReactNode {
 
 function AccountStack(): ReactNode {
   const isFirstRun = useAppSelector(selectIsFirstRun);
+  useEntitlementRefresh();
   return (
     <Stack
       screenOptions={({ route }) =>
@@ -49,6 +51,7 @@ function AccountStack(): ReactNode {
       <Stack.Protected guard={isFirstRun}>
         <Stack.Screen name="first-run" options={{ animation: "fade" }} />
       </Stack.Protected>
+      <Stack.Screen name="upgrade" options={{ animation: "slide_from_bottom" }} />
     </Stack>
   );
 }

@@ -1,1 +1,57 @@
-export const billing = {} as const;
+export const billing = {
+  proName: "Tareline Pro",
+  proTag: "Pro",
+  plan: {
+    free: "Free plan",
+    upgrade: "Upgrade",
+    details: "Details",
+    usage: { pack: "{{used}} of {{limit}} packs", kit: "{{used}} of {{limit}} kit" },
+    usageOverLimit: { pack: "{{used}} packs", kit: "{{used}} kits" },
+    active: "Active",
+    activeUntil: "Active until {{date}}",
+    unconfirmed: "Connect to confirm that you still have Pro",
+  },
+  reasons: {
+    pack: { title: "Room for every trip", message: "You’ve used your {{pack}} free packs." },
+    kit: { title: "A kit for every setup", message: "You’ve used your {{kit}} free kit." },
+    calories: { title: "Pack the right food", message: "The calorie calculator is part of Pro." },
+    settings: {
+      title: "Plan without limits",
+      message: "The free plan holds {{pack}} packs and {{kit}} kit.",
+    },
+  },
+  alreadyPro: "You have Pro",
+  benefits: {
+    packs: { title: "Unlimited packs", message: "Compare as many loadouts as you like" },
+    kits: { title: "Unlimited kits", message: "Add a whole cook kit in one tap" },
+    calories: { title: "Calorie calculator", message: "Daily food needs for you and the trail" },
+  },
+  offers: {
+    label: "Billing period",
+    periods: { year: "Yearly", month: "Monthly" },
+    renewal: {
+      year: "Renews at {{price}} a year until you cancel.",
+      month: "Renews at {{price}} a month until you cancel.",
+    },
+    loading: "Loading prices",
+    failed: "Couldn’t load prices from the store.",
+    none: "Subscriptions aren’t available yet.",
+  },
+  offline: "Upgrading needs a connection.",
+  subscribe: "Subscribe",
+  activate: "Activate Pro",
+  restore: "Restore purchase",
+  restoring: "Restoring…",
+  pages: { terms: "Terms", privacy: "Privacy" },
+  results: {
+    activated: "Welcome to Tareline Pro",
+    cancelled: "Purchase cancelled. You haven’t been charged.",
+    purchaseFailed: "The store couldn’t complete the purchase. Try again.",
+    restoreFailed: "The store couldn’t look up your purchases. Try again.",
+    nothingToRestore: "No purchase to restore was found.",
+    expired: "Your subscription has ended. Subscribe to get Pro back.",
+    receiptRejected: "This purchase couldn’t be confirmed for your Tareline account.",
+    activationPending:
+      "Your purchase went through, but Pro isn’t active yet. Activate it once you’re connected. You won’t be charged again.",
+  },
+} as const;
