@@ -3,11 +3,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import type { Pack } from "@/api/schema.generated";
+import { CaloriesRow } from "@/calories/CaloriesRow";
 import { PillButton } from "@/components/controls/Chip";
 import { Column, Row } from "@/components/layout/Flex";
 import { Text } from "@/components/Text";
 import { formatCost } from "@/gear/prices";
 import { joinDetails } from "@/lib/joinDetails";
+import { useProfileMenu } from "@/profiles/useProfileMenu";
 import { OverLimitTag } from "@/sync/OverLimitTag";
 import { spacing } from "@/theme/tokens";
 import { PackSummaryCard } from "./PackSummaryCard";
@@ -15,19 +17,24 @@ import type { PackLine } from "./packSelectors";
 
 export function PackListHeader({ pack, lines }: { pack: Pack; lines: PackLine[] }): ReactNode {
   const { t } = useTranslation();
+  const openProfileMenu = useProfileMenu(pack);
   return (
     <Column>
       <OverLimitTag record={pack} />
       <PackSummaryCard lines={lines} />
-      <Row style={styles.footer}>
-        <Text variant="caption" color="textMuted" style={styles.summary}>
+      <CaloriesRow pack={pack} />
+      <Row isWrapping isJustified style={styles.footer}>
+        <Text variant="caption" color="textMuted">
           {joinDetails(t("common.itemCount", { count: lines.length }), formatCost(lines))}
         </Text>
-        <PillButton
-          icon="feather"
-          label={t("packs.weightSavings")}
-          onPress={() => router.push(`/packs/${pack.id}/weight-savings`)}
-        />
+        <Row>
+          <PillButton icon="hiking" label={t("profiles.menu.action")} onPress={openProfileMenu} />
+          <PillButton
+            icon="feather"
+            label={t("packs.weightSavings")}
+            onPress={() => router.push(`/packs/${pack.id}/weight-savings`)}
+          />
+        </Row>
       </Row>
     </Column>
   );
@@ -35,5 +42,4 @@ export function PackListHeader({ pack, lines }: { pack: Pack; lines: PackLine[] 
 
 const styles = StyleSheet.create({
   footer: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
-  summary: { flex: 1 },
 });

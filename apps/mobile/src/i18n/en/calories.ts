@@ -1,1 +1,45 @@
-export const calories = {} as const;
+export const calories = {
+  title: "Calories",
+  unit: "kcal",
+  amount: "{{kcal}} kcal",
+  dailyAmount: "{{kcal, number}} kcal/day",
+  setUp: "Set up",
+  perDay: "Per day",
+  wholeTrip: "Whole trip",
+  dailyDistance: "Daily distance",
+  packWeight: "Pack weight",
+  locked: {
+    title: "Know how much food to carry",
+    message: "Tareline Pro estimates what you burn each day, and over the whole trip.",
+    action: "Unlock with Pro",
+    factors: {
+      body: { title: "Your body", message: "Height, weight, age, sex and body type" },
+      trail: { title: "Your trail", message: "Distance, climbing, terrain, pace and cold" },
+      pack: { title: "Your pack", message: "The estimate follows every item you add" },
+    },
+  },
+  incomplete: {
+    title: "Add distance and a profile",
+    message: "The estimate needs to know how far you’ll walk and who carries this pack.",
+  },
+  inputs: {
+    chooseProfile: "Choose a profile",
+    profileHint: "Who carries this pack",
+    addDistance: "Add distance",
+    distanceHint: "The length of the whole trip",
+    gain: "{{gain}} gain",
+  },
+  breakdown: "What makes up a day",
+  components: {
+    resting: { title: "Rest and camp", message: "Your metabolism off the trail" },
+    hiking: { title: "Hiking", message: "Moving you and your pack" },
+    cold: { title: "Cold", message: "Keeping warm" },
+    bodyType: { title: "Body type", message: "Adjusted for your build" },
+  },
+  assumptions: {
+    gain: "No elevation gain set: assumed flat.",
+    terrain: "No terrain set: assumed trail.",
+    temperature: "No temperature range set: assumed mild.",
+  },
+  disclaimer: "An estimate for planning food. Real needs vary from hiker to hiker.",
+} as const;

@@ -1,0 +1,58 @@
+import {
+  type CalorieEstimate,
+  countTripDays,
+  formatMeasurement,
+  formatNumber,
+  formatWeight,
+} from "@tareline/core";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import type { Trip } from "@/api/schema.generated";
+import { Card } from "@/components/Card";
+import { HeroFigure } from "@/components/HeroFigure";
+import { Column, Row } from "@/components/layout/Flex";
+import { StatTile } from "@/components/StatTile";
+import { Text } from "@/components/Text";
+import { useAppSelector } from "@/store/hooks";
+import { selectUnitSystem } from "@/store/unitSystem";
+
+interface CalorieSummaryCardProps {
+  estimate: CalorieEstimate;
+  trip: Trip;
+  packGrams: number;
+}
+
+export function CalorieSummaryCard({
+  estimate,
+  trip,
+  packGrams,
+}: CalorieSummaryCardProps): ReactNode {
+  const { t } = useTranslation();
+  const unitSystem = useAppSelector(selectUnitSystem);
+  const dailyDistanceKm = (trip.distanceKm ?? 0) / countTripDays(trip.startDate, trip.endDate);
+  return (
+    <Card hasContours>
+      <Column gap="xxs">
+        <Text variant="eyebrow" color="accent">
+          {t("calories.perDay")}
+        </Text>
+        <HeroFigure
+          label={t("calories.perDay")}
+          amount={formatNumber(estimate.dailyKcal)}
+          unit={t("calories.unit")}
+        />
+      </Column>
+      <Row isWrapping>
+        <StatTile
+          label={t("calories.wholeTrip")}
+          value={t("calories.amount", { kcal: formatNumber(estimate.tripKcal) })}
+        />
+        <StatTile
+          label={t("calories.dailyDistance")}
+          value={formatMeasurement("distance", dailyDistanceKm, unitSystem)}
+        />
+        <StatTile label={t("calories.packWeight")} value={formatWeight(packGrams, unitSystem)} />
+      </Row>
+    </Card>
+  );
+}

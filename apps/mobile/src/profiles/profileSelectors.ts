@@ -1,0 +1,32 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { foldText } from "@tareline/core";
+import type { HikerProfile, Pack } from "@/api/schema.generated";
+import { compareText } from "@/lib/compareText";
+import {
+  createTableSelector,
+  isVisible,
+  listUndeletedRecords,
+  selectVisibleRecord,
+} from "@/store/recordSelectors";
+import type { RootState } from "@/store/store";
+
+/** Selects all profiles, in order of name. */
+export const selectProfiles = createSelector(
+  [createTableSelector("hikerProfile")],
+  (table): HikerProfile[] =>
+    listUndeletedRecords(table).sort((left, right) =>
+      compareText(foldText(left.name), foldText(right.name)),
+    ),
+);
+
+/** A `profileId` that refers to a deleted profile counts as none. */
+export function selectPackProfile(state: RootState, pack: Pack): HikerProfile | undefined {
+  return pack.profileId ? selectVisibleRecord(state, "hikerProfile", pack.profileId) : undefined;
+}
+
+export function selectProfilePackCount(state: RootState, profileId: string): number {
+  const { records } = state.localCopy;
+  return Object.values(records.pack).filter(
+    (pack) => pack.profileId === profileId && isVisible(records, pack),
+  ).length;
+}
