@@ -14,6 +14,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectVisibleRecord } from "@/store/recordSelectors";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { FirstPullGate } from "@/sync/FirstPullGate";
+import { ChecklistButton } from "./checklist/ChecklistButton";
 import { PackLineList } from "./PackLineList";
 import { usePackLines } from "./usePackLines";
 import { usePackMenu } from "./usePackMenu";
@@ -61,14 +62,7 @@ export function PackEditorScreen({ pack }: { pack: Pack }): ReactNode {
         </FirstPullGate>
       )}
       <BottomBar>
-        {hasLines && (
-          <Button
-            variant="secondary"
-            icon="format-list-checks"
-            label={t("packs.checklist")}
-            onPress={() => router.push(`/packs/${pack.id}/checklist`)}
-          />
-        )}
+        {hasLines && <ChecklistButton pack={pack} />}
         <Button
           icon="plus"
           label={t("packs.addGear")}
