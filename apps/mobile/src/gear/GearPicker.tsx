@@ -1,12 +1,11 @@
-import { memo, type ReactNode, useCallback, useState } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { GearItem } from "@/api/schema.generated";
-import { Button } from "@/components/controls/Button";
 import { CheckMark } from "@/components/controls/CheckMark";
-import { BottomBar } from "@/components/layout/BottomBar";
 import { CategoryList } from "@/components/lists/CategoryList";
 import { Tag } from "@/components/Tag";
 import { playSelectionHaptic } from "@/lib/haptics";
+import type { Selection } from "@/lib/useSelection";
 import { GearFilterBar } from "./GearFilterBar";
 import { GearRow } from "./GearRow";
 import { NoGearMatches } from "./NoGearMatches";
@@ -15,23 +14,12 @@ import { useGearFilter } from "./useGearFilter";
 interface GearPickerProps {
   /** Ids of the items that the pack or kit already has. They are listed but cannot be selected. */
   addedIds: ReadonlySet<string>;
-  onConfirm(selectedIds: string[]): void;
-  /** Called when the user asks for a new item. It receives the selection, which must not be lost. */
-  onNewItem(selectedIds: string[]): void;
+  selection: Selection;
 }
 
 /** Selects several closet items. The selection persists across searches and filters. */
-export function GearPicker({ addedIds, onConfirm, onNewItem }: GearPickerProps): ReactNode {
-  const { t } = useTranslation();
+export function GearPicker({ addedIds, selection }: GearPickerProps): ReactNode {
   const { items, filter, changeFilter } = useGearFilter();
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
-
-  const toggleSelection = useCallback((id: string) => {
-    playSelectionHaptic();
-    setSelectedIds((ids) =>
-      ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id],
-    );
-  }, []);
 
   return (
     <>
@@ -46,25 +34,12 @@ export function GearPicker({ addedIds, onConfirm, onNewItem }: GearPickerProps):
             <PickerRow
               gearItem={gearItem}
               isAdded={addedIds.has(gearItem.id)}
-              isSelected={selectedIds.includes(gearItem.id)}
-              onToggle={toggleSelection}
+              isSelected={selection.selectedIds.includes(gearItem.id)}
+              onToggle={selection.toggleId}
             />
           )}
         />
       )}
-      <BottomBar>
-        <Button
-          variant="secondary"
-          icon="plus"
-          label={t("gear.newItem")}
-          onPress={() => onNewItem(selectedIds)}
-        />
-        <Button
-          label={t("gear.picker.confirm", { count: selectedIds.length })}
-          isDisabled={selectedIds.length === 0}
-          onPress={() => onConfirm(selectedIds)}
-        />
-      </BottomBar>
     </>
   );
 }
@@ -84,6 +59,12 @@ const PickerRow = memo(function PickerRow({
 }: PickerRowProps): ReactNode {
   const { t } = useTranslation();
   const isChecked = isAdded || isSelected;
+
+  function handlePress(): void {
+    playSelectionHaptic();
+    onToggle(gearItem.id);
+  }
+
   return (
     <GearRow
       gearItem={gearItem}
@@ -93,7 +74,7 @@ const PickerRow = memo(function PickerRow({
       titleColor={isAdded ? "textMuted" : "text"}
       tag={isAdded && <Tag label={t("gear.picker.alreadyAdded")} color="textMuted" />}
       isDisabled={isAdded}
-      onPress={() => onToggle(gearItem.id)}
+      onPress={handlePress}
     />
   );
 });
