@@ -16,6 +16,8 @@ import { StatTile } from "@/components/StatTile";
 import { Text } from "@/components/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
+import { DailyDistanceNotice } from "@/trails/DailyDistanceNotice";
+import { TrailLookupControl } from "@/trails/TrailLookupControl";
 
 export function TrailCard({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -36,14 +38,17 @@ export function TrailCard({ trip }: { trip: Trip }): ReactNode {
     return t("trips.temperatureRange", { min, max });
   }
 
+  function isAutoFilled(fields: TrailField[]): boolean {
+    return fields.some((field) => trip.autoFilled.includes(field));
+  }
+
   function renderTile(label: string, value: string | null, fields: TrailField[]): ReactNode {
-    const isAutoFilled = fields.some((field) => trip.autoFilled.includes(field));
     return (
       <StatTile
         label={label}
         value={value ?? t("trips.notSet")}
         valueColor={value === null ? "textMuted" : "text"}
-        tag={isAutoFilled ? t("trips.autoFilled") : undefined}
+        tag={isAutoFilled(fields) ? t("trips.autoFilled") : undefined}
       />
     );
   }
@@ -85,6 +90,13 @@ export function TrailCard({ trip }: { trip: Trip }): ReactNode {
           </Row>
         </Column>
       </Touchable>
+      {isAutoFilled(["tempMinC", "tempMaxC"]) && (
+        <Text variant="caption" color="textMuted">
+          {t("trails.temperatureCaption")}
+        </Text>
+      )}
+      <DailyDistanceNotice trip={trip} />
+      <TrailLookupControl trip={trip} />
     </Card>
   );
 }

@@ -8,6 +8,8 @@ import { FormBody } from "@/components/forms/FormBody";
 import { TextField } from "@/components/forms/TextField";
 import { useRecordForm } from "@/components/forms/useRecordForm";
 import { useFormUnitSystem } from "@/store/hooks";
+import { TrailNameField } from "@/trails/TrailNameField";
+import { hasOrderedTemperatures } from "@/trails/trailLookup";
 import { DateRangeField } from "./DateRangeField";
 import { buildTripSchema, type TripValues, toTripInputs } from "./tripSchema";
 
@@ -25,8 +27,16 @@ export function TripForm({ initialTrip, onSave }: TripFormProps): ReactNode {
   const { form, submitForm } = useRecordForm({
     schema: buildTripSchema(unitSystem),
     defaultValues: toTripInputs(initialTrip, unitSystem),
-    onSave,
+    onSave: saveTrip,
   });
+
+  // A lookup or a sync can set one temperature while the user types the other. If the two are out
+  // of order, the form's validated pair replaces both.
+  function saveTrip(values: TripValues, changedValues: Partial<TripValues>): void {
+    const { tempMinC, tempMaxC } = values;
+    const isOrdered = hasOrderedTemperatures({ ...initialTrip, ...changedValues });
+    onSave(values, isOrdered ? changedValues : { ...changedValues, tempMinC, tempMaxC });
+  }
 
   const temperatureUnit = getMeasurementUnit("temperature", unitSystem);
   const terrainOptions = [
@@ -39,14 +49,7 @@ export function TripForm({ initialTrip, onSave }: TripFormProps): ReactNode {
     <FormBody onSubmit={submitForm}>
       <TextField form={form} name="name" label={t("trips.fields.name")} />
       <DateRangeField form={form} />
-      <TextField
-        form={form}
-        name="trailName"
-        nextName="distanceKm"
-        label={t("trips.fields.trailName")}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <TrailNameField form={form} />
       <FieldRow>
         <TextField
           form={form}
