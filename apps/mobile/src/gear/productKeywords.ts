@@ -12,7 +12,7 @@ type KeywordRow = readonly [
  */
 export const PRODUCT_KEYWORDS = [
   ["tent, tarptent, zelt, tente, x mid, x dome, duplex, altaplex, copper spur", "tent", "shelter"],
-  ["tiger wall, hubba, lanshan, lunar solo", "tent", "shelter"],
+  ["tiger wall, hubba, lanshan, lunar solo, plex solo, double rainbow", "tent", "shelter"],
   ["floorless shelter, floorless tent, pyramid tarp, ultamid", "floorless_shelter", "shelter"],
   ["duomid", "floorless_shelter", "shelter"],
   ["tarp", "tarp", "shelter"],
@@ -35,7 +35,11 @@ export const PRODUCT_KEYWORDS = [
   ["pad pump, air pump, pad inflator", "pad_pump", "sleep"],
   ["pad, earplug, ear plug, eye mask, pump sack, pillowcase, silk liner", null, "sleep"],
 
-  ["backpack, pack, rucksack, sac a dos, kakwa, exos, mariposa", "backpack", "pack"],
+  [
+    "backpack, pack, rucksack, sac a dos, kakwa, exos, mariposa, arc haul, atmos",
+    "backpack",
+    "pack",
+  ],
   ["daypack, day pack, summit pack", "daypack", "pack"],
   ["dry bag, drybag, dry sack", "dry_bag", "pack"],
   ["pack cover, backpack cover, rain cover, raincover", "pack_cover", "pack"],
@@ -44,6 +48,7 @@ export const PRODUCT_KEYWORDS = [
   ["shoulder pouch", null, "pack"],
 
   ["stove, gas stove, burner, kocher, rechaud, pocketrocket, pocket rocket", "stove", "cook"],
+  ["windmaster, brs 3000t", "stove", "cook"],
   ["alcohol stove, alcohol burner, spirit burner", "stove_alcohol", "cook"],
   ["liquid fuel stove, white gas stove, whisperlite", "stove_liquid_fuel", "cook"],
   ["solid fuel stove, wood stove, wood burning stove, esbit stove", "stove_solid_fuel", "cook"],
@@ -93,6 +98,7 @@ export const PRODUCT_KEYWORDS = [
   ["booties, down socks, sunglasses, clothes", null, "clothing"],
 
   ["headlamp, head lamp, head torch, headtorch, stirnlampe, frontale", "headlamp", "electronics"],
+  ["actik, nu20, nu25", "headlamp", "electronics"],
   ["flashlight, torch", "flashlight", "electronics"],
   ["lantern", "lantern", "electronics"],
   ["power bank, powerbank, battery bank, battery pack", "power_bank", "electronics"],
@@ -104,7 +110,7 @@ export const PRODUCT_KEYWORDS = [
   ["headphones, earbuds, earphones, airpods", "headphones", "electronics"],
   ["watch", "watch", "electronics"],
   ["phone, smartphone, iphone, camera, charger, cable, battery, batteries", null, "electronics"],
-  ["gps, kindle", null, "electronics"],
+  ["gps, kindle, lens, lens cap", null, "electronics"],
 
   ["toothbrush, tooth brush", "toothbrush", "hygiene"],
   ["toothpaste, toothpaste tab, toothpaste tablet", "toothpaste", "hygiene"],
@@ -115,7 +121,7 @@ export const PRODUCT_KEYWORDS = [
   ["bidet", "bidet", "hygiene"],
   ["pee cloth, pee rag, kula cloth", "pee_cloth", "hygiene"],
   ["toilet paper, tp, wipes, sanitizer, sanitiser, lip balm, floss, deodorant", null, "hygiene"],
-  ["pee bottle, dropper bottle, toiletries", null, "hygiene"],
+  ["pee bottle, dropper bottle, spray bottle, menstrual cup, toiletries", null, "hygiene"],
 
   ["first aid, first aid kit, medical kit, med kit, fak", "first_aid_kit", "first_aid"],
   ["blister, blister pad, blister tape, leukotape, moleskin", "blister_care", "first_aid"],
