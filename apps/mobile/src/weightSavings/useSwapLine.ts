@@ -1,0 +1,43 @@
+import { getGearTitle } from "@tareline/core";
+import { useCallback, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useToast } from "@/components/overlays/ToastProvider";
+import { useAppDispatch } from "@/store/hooks";
+import { getLineId } from "@/store/lineId";
+import { saveRecords } from "@/store/recordActions";
+import type { Suggestion } from "./findLighterAlternatives";
+
+/** A swap moves the next card under the finger, where a double tap would swap that one too. */
+const MIN_SWAP_INTERVAL_MS = 500;
+
+/** Returns the function that replaces a line with its suggested item, and offers to undo that. */
+export function useSwapLine(): (suggestion: Suggestion) => void {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
+  const lastSwapTimeMs = useRef(0);
+
+  return useCallback(
+    ({ line: { packItem }, alternative: { record } }) => {
+      if (Date.now() - lastSwapTimeMs.current < MIN_SWAP_INTERVAL_MS) return;
+      lastSwapTimeMs.current = Date.now();
+
+      const replacement = {
+        ...packItem,
+        id: getLineId(packItem.packId, record.id),
+        gearItemId: record.id,
+        packed: false,
+        kitId: null,
+      };
+      dispatch(saveRecords([{ ...packItem, deleted: true }, replacement]));
+      showToast({
+        message: t("weightSavings.swapped", { name: getGearTitle(record) }),
+        action: {
+          label: t("common.undo"),
+          onPress: () => dispatch(saveRecords([{ ...replacement, deleted: true }, packItem])),
+        },
+      });
+    },
+    [dispatch, showToast, t],
+  );
+}
