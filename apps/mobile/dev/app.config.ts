@@ -1,15 +1,7 @@
+import "tsx/cjs";
 import type { ExpoConfig } from "expo/config";
-import { expo as appConfig } from "../app.json";
+import { baseConfig } from "../app.config";
 
-const config: ExpoConfig = {
-  name: appConfig.name,
-  slug: appConfig.slug,
-  version: appConfig.version,
-  scheme: appConfig.scheme,
-  backgroundColor: appConfig.backgroundColor,
-  orientation: "portrait",
-  userInterfaceStyle: "dark",
-  platforms: ["ios", "android", "web"],
-};
+const config: ExpoConfig = { ...baseConfig, platforms: ["ios", "android", "web"] };
 
 export default config;
