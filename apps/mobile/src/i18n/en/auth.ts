@@ -5,6 +5,8 @@ export const auth = {
   invalidEmail: "Enter an email address like name@example.com",
   sendCode: "Email me a code",
   or: "or",
+  continueWithApple: "Continue with Apple",
+  continueWithGoogle: "Continue with Google",
   code: {
     title: "Check your email",
     message: "Enter the 6-digit code we sent to {{email}}. It works for 10 minutes.",
