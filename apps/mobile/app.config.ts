@@ -22,7 +22,7 @@ const BLOCKED_PERMISSIONS = [
 ];
 
 const PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
-  "expo-router",
+  ["expo-router", { sitemap: false }],
   "expo-apple-authentication",
   [
     "expo-media-library",
