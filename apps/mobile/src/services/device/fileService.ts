@@ -12,12 +12,16 @@ function writeCacheFile(fileName: string, content: string | Uint8Array): File {
 
 export const fileService: FileService = {
   async pickFile() {
-    // Android labels CSV files with many MIME types, so the content is validated instead.
-    const { assets } = await getDocumentAsync({ type: "*/*" });
+    const { assets } = await getDocumentAsync({
+      // Android labels CSV files with many MIME types, so the content is validated instead.
+      type: "*/*",
+      // The copy reads the whole file on the main thread, before its size can be checked.
+      copyToCacheDirectory: false,
+    });
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes() };
+    return { name: asset.name, sizeBytes: asset.size ?? file.size, readBytes: () => file.bytes() };
   },
 
   async shareCsv(fileName, text) {
