@@ -1,5 +1,6 @@
 import { convertToGrams } from "@tareline/core";
 import Papa from "papaparse";
+import { CENTS_PER_UNIT } from "@/gear/prices";
 import { FORMULA_PATTERN } from "../formats";
 
 export function formatCsv(rows: string[][]): string {
@@ -16,5 +17,5 @@ export function formatGramsCell(weightGrams: number): string {
 }
 
 export function formatPriceCell(priceCents: number | null): string {
-  return priceCents === null ? "" : (priceCents / 100).toFixed(2);
+  return priceCents === null ? "" : (priceCents / CENTS_PER_UNIT).toFixed(2);
 }

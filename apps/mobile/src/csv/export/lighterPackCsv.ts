@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, getWornQuantity, groupByCategory, type WeightLine } from "@tareline/core";
 import type { RecordFields } from "@/store/records";
-import { LIGHTERPACK_HEADERS } from "../formats";
+import { getFullName, LIGHTERPACK_HEADERS } from "../formats";
 import { formatCsv, formatGramsCell, formatPriceCell } from "./csvText";
 
 type ExportLine = WeightLine & { gearItem: RecordFields<"gearItem"> };
@@ -13,9 +13,9 @@ function splitWornUnits(line: ExportLine): ExportLine[] {
 }
 
 function formatRow(line: ExportLine): string[] {
-  const { brand, product, notes, priceCents } = line.gearItem;
+  const { notes, priceCents } = line.gearItem;
   return [
-    `${brand} ${product}`.trim(),
+    getFullName(line.gearItem),
     CATEGORY_LABELS[line.category],
     notes ?? "",
     String(line.qty),

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from "@tareline/core";
 import { i18n } from "@/i18n";
-import { getLineId } from "@/store/lineId";
+import { buildPackItemDraft } from "@/packs/lineActions";
 import type { RecordDraft } from "@/store/records";
 import { buildBlankTrip } from "@/trips/tripEdit";
 import { truncateText } from "../truncateText";
@@ -69,21 +69,10 @@ function buildPackDraft(id: string, trip: RecordDraft<"trip">): RecordDraft<"pac
 function buildLineDraft(
   packId: string,
   gearItemId: string,
-  item: ImportItem,
+  { qty, worn, wornQty, consumable }: ImportItem,
 ): RecordDraft<"packItem"> {
-  return {
-    type: "packItem",
-    id: getLineId(packId, gearItemId),
-    deleted: false,
-    packId,
-    gearItemId,
-    qty: item.qty,
-    worn: item.worn,
-    wornQty: item.wornQty,
-    consumable: item.consumable,
-    packed: false,
-    kitId: null,
-  };
+  const draft = buildPackItemDraft(packId, { id: gearItemId, isConsumableDefault: consumable });
+  return { ...draft, qty, worn, wornQty };
 }
 
 /** Returns the records that import `itemRows`, parents first: gear, then trip, pack and lines. */

@@ -149,6 +149,13 @@ it("matches each closet item to one identical row", () => {
   expect(rows.map((row) => row.status)).toEqual(["ready", "inCloset", "ready"]);
 });
 
+it("matches a name that joins brand and product, as in a pack's export", () => {
+  const closetItem = buildGearItem({ brand: "Northfell", product: "Tent", weightGrams: 900 });
+  const { rows } = previewCsv("name,g\nNorthfell Tent,900", {}, [closetItem]);
+
+  expect(rows).toMatchObject([{ status: "inCloset" }]);
+});
+
 it("moves an unticked row from the totals to the skipped rows", () => {
   expect(summarizePreview(previewCsv("name,g\nTent,900\nPot,80"), new Set([2]))).toMatchObject({
     skippedRows: [{ rowNumber: 2, reason: { code: "unticked" } }],

@@ -1,5 +1,6 @@
 import { convertToGrams } from "@tareline/core";
 import type { RecordOf } from "@/store/records";
+import { getFullName } from "../formats";
 import type { PreviewRow } from "./types";
 
 export type ClosetItem = Pick<
@@ -8,7 +9,7 @@ export type ClosetItem = Pick<
 >;
 
 function getMatchKey(item: Omit<ClosetItem, "id">): string {
-  return `${item.brand}\0${item.product}\0${item.category}\0${convertToGrams(item.weightGrams, "g")}`;
+  return `${getFullName(item)}\0${item.category}\0${convertToGrams(item.weightGrams, "g")}`;
 }
 
 /** Marks the rows that are identical to a closet item. Each closet item matches one row at most. */

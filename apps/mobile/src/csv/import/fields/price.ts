@@ -1,4 +1,5 @@
 import { isInRange, RANGES, roundTo } from "@tareline/core";
+import { CENTS_PER_UNIT } from "@/gear/prices";
 import { getCell, hasValue } from "../cells";
 import { parseCurrency } from "../currencies";
 import { parseDecimal } from "../numbers";
@@ -21,7 +22,7 @@ function parsePrice(text: string, decimalMark: DecimalMark): Price | Adjustment 
   const currencies = [suffix.trim(), prefix.trim()].filter(Boolean).map(parseCurrency);
   if (amount === null || currencies.includes(null)) return { code: "unreadablePrice", text };
 
-  const priceCents = roundTo(amount * 100, 0);
+  const priceCents = roundTo(amount * CENTS_PER_UNIT, 0);
   if (!isInRange(priceCents, RANGES.priceCents)) return { code: "priceOutOfRange", text };
   return { priceCents, currency: currencies[0] ?? null };
 }
