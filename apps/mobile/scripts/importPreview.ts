@@ -7,14 +7,19 @@ import { buildPreview } from "@/csv/import/buildPreview";
 import { describeReason } from "@/csv/import/describeReason";
 import { checkFileSize, readTable } from "@/csv/import/readTable";
 import { summarizePreview } from "@/csv/import/summarizePreview";
-import type { DecimalMark, ImportOptions, ImportPreview } from "@/csv/import/types";
+import {
+  DECIMAL_MARKS,
+  type DecimalMark,
+  type ImportOptions,
+  type ImportPreview,
+} from "@/csv/import/types";
 
 const USAGE =
   "Usage: npm run -s import:preview -- FILE [--unit g|kg|oz|lb] [--decimal point|comma]";
-const DECIMAL_MARKS = new Map<string, DecimalMark>([
-  ["point", "."],
-  ["comma", ","],
-]);
+
+function parseDecimalMark(name: string): DecimalMark | null {
+  return DECIMAL_MARKS.find((option) => option.name === name)?.mark ?? null;
+}
 
 function parseArguments(): { filePath: string; options: ImportOptions } {
   const { values, positionals } = parseArgs({
@@ -23,8 +28,7 @@ function parseArguments(): { filePath: string; options: ImportOptions } {
   });
   const [file] = positionals;
   const unit = values.unit === undefined ? undefined : parseWeightUnit(values.unit);
-  const decimalMark =
-    values.decimal === undefined ? undefined : (DECIMAL_MARKS.get(values.decimal) ?? null);
+  const decimalMark = values.decimal === undefined ? undefined : parseDecimalMark(values.decimal);
   if (!file || positionals.length > 1 || unit === null || decimalMark === null) {
     throw new Error(USAGE);
   }

@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
 import { useDialogs } from "@/components/overlays/useDialogs";
+import { useCsvExport } from "@/csv/useCsvExport";
 import type { SortOrder } from "@/gear/gearFilter";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteRecords, updateRecord } from "@/store/recordActions";
@@ -16,6 +17,7 @@ export function usePackMenu(
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const startDuplication = useDuplicatePack(pack);
+  const { exportPack } = useCsvExport();
   const { showMenu, showNameDialog, showConfirmation } = useDialogs();
   const nextSortOrder = sortOrder === "name" ? "weight" : "name";
 
@@ -52,6 +54,12 @@ export function usePackMenu(
           icon: "image-outline",
           title: t("packs.summaryCard"),
           onPress: () => router.push(`/packs/${pack.id}/summary-card`),
+        },
+        {
+          icon: "tray-arrow-up",
+          title: t("csv.export.action"),
+          subtitle: t("csv.export.packHint"),
+          onPress: () => exportPack(pack),
         },
         {
           icon: "trash-can-outline",

@@ -119,3 +119,16 @@ export function detectColumnFields(candidates: readonly Candidate[]): (ColumnFie
   mapWeightColumn(columns);
   return columns.map((column) => column.field);
 }
+
+/** Returns each column's field with `field` at `columnIndex`. A field that cannot repeat moves there. */
+export function assignColumnField(
+  columns: readonly Column[],
+  columnIndex: number,
+  field: ColumnField | null,
+): (ColumnField | null)[] {
+  const isExclusive = field !== null && !REPEATABLE_FIELDS.includes(field);
+  return columns.map((column) => {
+    if (column.index === columnIndex) return field;
+    return isExclusive && column.field === field ? null : column.field;
+  });
+}

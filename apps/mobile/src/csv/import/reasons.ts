@@ -1,6 +1,6 @@
 /** Why a whole file cannot be imported. */
 export type Refusal =
-  | { code: "emptyFile" | "binaryFile" | "notUtf8" | "sideBySideLists" }
+  | { code: "unreadableFile" | "emptyFile" | "binaryFile" | "notUtf8" | "sideBySideLists" }
   | { code: "fileTooLarge" | "tooManyRows" | "tooManyColumns"; limit: number }
   | { code: "brokenQuoting"; lineNumber: number };
 

@@ -2,11 +2,13 @@ import { calculatePackTotals, type PackTotals } from "@tareline/core";
 import { skipRow } from "./parseRow";
 import type { ImportPreview, ItemRow, PreviewRow, SkippedRow } from "./types";
 
-interface ImportSummary {
+export interface ImportSummary {
   /** The rows to import, including those already in the closet, which still join the pack. */
   itemRows: ItemRow[];
   skippedRows: SkippedRow[];
   counts: Record<PreviewRow["status"], number>;
+  /** The number of rows that add a gear item. */
+  addedCount: number;
   totals: PackTotals;
 }
 
@@ -29,6 +31,7 @@ export function summarizePreview(
     itemRows,
     skippedRows,
     counts,
+    addedCount: counts.ready + counts.adjusted,
     totals: calculatePackTotals(itemRows.map((row) => row.item)),
   };
 }

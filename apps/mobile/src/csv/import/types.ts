@@ -50,7 +50,12 @@ export interface Column {
 }
 
 export type FileFormat = "lighterPack" | "packstack" | "tareline" | "generic";
-export type DecimalMark = "." | ",";
+
+export const DECIMAL_MARKS = [
+  { name: "point", mark: "." },
+  { name: "comma", mark: "," },
+] as const;
+export type DecimalMark = (typeof DECIMAL_MARKS)[number]["mark"];
 
 export interface Layout {
   format: FileFormat;

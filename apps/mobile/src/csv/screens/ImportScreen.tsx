@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/controls/IconButton";
+import { Screen } from "@/components/layout/Screen";
+import { TopBar } from "@/components/layout/TopBar";
+import { joinDetails } from "@/lib/joinDetails";
+import { FirstPullGate } from "@/sync/FirstPullGate";
+import { FileStep } from "./FileStep";
+import { useImportSession } from "./ImportSessionProvider";
+import { PreviewStep } from "./PreviewStep";
+import { SummaryStep } from "./SummaryStep";
+import type { ImportResult } from "./useImportSelection";
+
+export function ImportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { session, closeFile } = useImportSession();
+  const subtitle = session
+    ? joinDetails(session.fileName, t(`csv.formats.${session.preview.format}`))
+    : undefined;
+  return (
+    <Screen>
+      <TopBar title={t("csv.title")} subtitle={subtitle}>
+        {session && (
+          <IconButton
+            icon="folder-open-outline"
+            label={t("csv.file.chooseAnother")}
+            onPress={closeFile}
+          />
+        )}
+      </TopBar>
+      <CurrentStep />
+    </Screen>
+  );
+}
+
+function CurrentStep(): ReactNode {
+  const { session, openFile, closeFile } = useImportSession();
+  const [result, setResult] = useState<ImportResult | null>(null);
+
+  function showSummary(importResult: ImportResult): void {
+    closeFile();
+    setResult(importResult);
+  }
+
+  if (result) return <SummaryStep {...result} />;
+  if (session) return <PreviewStep session={session} onImport={showSummary} />;
+  // Rows are matched against the closet, so importing into a partial one would duplicate gear.
+  return (
+    <FirstPullGate>
+      <FileStep onOpen={openFile} />
+    </FirstPullGate>
+  );
+}
