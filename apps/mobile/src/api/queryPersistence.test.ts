@@ -18,6 +18,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   storage = createMemoryStorage();
   queryClient = new QueryClient();
+  queryClient.setQueryData(PRODUCTS_KEY, ["tent"]);
 });
 
 /** Saves `queryClient`, and returns a new client that is restored `elapsedMs` later. */
@@ -33,15 +34,12 @@ async function restartClient(elapsedMs = 0) {
 }
 
 it("restores the catalog after a year", async () => {
-  queryClient.setQueryData(PRODUCTS_KEY, ["tent"]);
-
   const restoredClient = await restartClient(365 * MS_PER_DAY);
 
   expect(restoredClient.getQueryData(PRODUCTS_KEY)).toEqual(["tent"]);
 });
 
 it("restores the data of a query whose refetch failed, without the error", async () => {
-  queryClient.setQueryData(PRODUCTS_KEY, ["tent"]);
   await queryClient.prefetchQuery({
     queryKey: PRODUCTS_KEY,
     queryFn: () => Promise.reject(new Error("Network Error")),
@@ -68,6 +66,17 @@ it("does not store a paused mutation", async () => {
   await restartClient();
 
   expect(await storage.getItem("queryCache")).not.toContain("alex@example.com");
+});
+
+it("does not write unchanged data again", async () => {
+  const options = { queryClient, ...createPersistOptions(storage) };
+  await persistQueryClientSave(options);
+  jest.advanceTimersByTime(1000);
+  const setItem = jest.spyOn(storage, "setItem");
+
+  await persistQueryClientSave(options);
+
+  expect(setItem).not.toHaveBeenCalled();
 });
 
 it("omits only the query that exceeds the size limit", async () => {

@@ -1,6 +1,7 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientProviderProps,
 } from "@tanstack/react-query-persist-client";
 import type { KeyValueStorage } from "@/services/types";
@@ -33,15 +34,30 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { ...client.clientState, queries } });
 }
 
+/** Writes only new data. The provider requests a write on every cache event, such as a search. */
+function createPersister(storage: KeyValueStorage): Persister {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: "queryCache",
+    serialize: serializeClient,
+  });
+  let savedTimestamps = "";
+  return {
+    ...persister,
+    persistClient(client) {
+      const timestamps = client.clientState.queries.map(({ state }) => state.dataUpdatedAt).join();
+      if (timestamps === savedTimestamps) return;
+      savedTimestamps = timestamps;
+      return persister.persistClient(client);
+    },
+  };
+}
+
 export function createPersistOptions(
   storage: KeyValueStorage,
 ): PersistQueryClientProviderProps["persistOptions"] {
   return {
-    persister: createAsyncStoragePersister({
-      storage,
-      key: "queryCache",
-      serialize: serializeClient,
-    }),
+    persister: createPersister(storage),
     buster: CACHE_VERSION,
     maxAge: Number.POSITIVE_INFINITY,
     dehydrateOptions: {
