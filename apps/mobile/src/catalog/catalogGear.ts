@@ -1,8 +1,13 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import { foldText } from "@tareline/core";
 import type { CatalogProduct, GearItem } from "@/api/schema.generated";
+import { deleteGearItem } from "@/gear/gearActions";
 import { createRecord, updateRecord } from "@/store/recordActions";
-import { createTableSelector, listUndeletedRecords } from "@/store/recordSelectors";
+import {
+  createTableSelector,
+  listUndeletedRecords,
+  selectVisibleRecord,
+} from "@/store/recordSelectors";
 import type { RecordFields } from "@/store/records";
 import type { AppThunk, RootState } from "@/store/store";
 
@@ -67,5 +72,14 @@ export function addProduct(product: CatalogProduct, list: GearList): AppThunk<Ad
       return { gearItemId: gearItem.id, outcome: "moved" };
     }
     return { gearItemId: gearItem.id, outcome: "unchanged" };
+  };
+}
+
+export function undoAddProduct({ gearItemId, outcome }: AddProductResult): AppThunk {
+  return (dispatch, getState) => {
+    const gearItem = selectVisibleRecord(getState(), "gearItem", gearItemId);
+    if (!gearItem) return;
+    if (outcome === "added") dispatch(deleteGearItem(gearItem));
+    if (outcome === "moved") dispatch(updateRecord("gearItem", gearItemId, { isWishlist: true }));
   };
 }

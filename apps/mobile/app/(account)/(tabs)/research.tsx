@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "@/navigation/NotFoundScreen";
+export { ResearchScreen as default } from "@/catalog/research/ResearchScreen";

@@ -8,6 +8,7 @@ import { FormBody } from "@/components/forms/FormBody";
 import { SwitchField } from "@/components/forms/SwitchField";
 import { TextField } from "@/components/forms/TextField";
 import { useRecordForm } from "@/components/forms/useRecordForm";
+import { MenuRow } from "@/components/lists/MenuRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { useFormUnitSystem } from "@/store/hooks";
 import {
@@ -17,6 +18,7 @@ import {
   WEIGHT_INPUT_UNITS,
 } from "./gearItemSchema";
 import { PriceField } from "./PriceField";
+import { useCatalogFill } from "./useCatalogFill";
 
 interface GearItemFormProps {
   defaultValues: GearItemInputs;
@@ -30,11 +32,17 @@ export function GearItemForm({
 }: PropsWithChildren<GearItemFormProps>): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useFormUnitSystem();
+  const { startFill, getFieldOverrides } = useCatalogFill(defaultValues, unitSystem);
   const { form, submitForm } = useRecordForm({
     schema: buildGearItemSchema(unitSystem),
     defaultValues,
-    onSave,
+    onSave: saveValues,
   });
+
+  function saveValues(values: GearItemFields, changedValues: Partial<GearItemFields>): void {
+    const overrides = getFieldOverrides(form.getValues());
+    onSave({ ...values, ...overrides }, { ...changedValues, ...overrides });
+  }
 
   const categoryOptions = CATEGORIES.map((category) => ({
     value: category,
@@ -45,6 +53,15 @@ export function GearItemForm({
 
   return (
     <FormBody onSubmit={submitForm}>
+      <RowGroup>
+        <MenuRow
+          icon="text-search"
+          iconColor="accent"
+          title={t("catalog.picker.title")}
+          hasChevron
+          onPress={() => startFill(form)}
+        />
+      </RowGroup>
       <TextField
         form={form}
         name="brand"

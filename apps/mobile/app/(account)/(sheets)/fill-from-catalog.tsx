@@ -1,0 +1,1 @@
+export { ProductPickerScreen as default } from "@/catalog/search/ProductPickerScreen";

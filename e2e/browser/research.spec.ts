@@ -1,0 +1,81 @@
+import { buildSeedProduct } from "@api/tests/support/referenceData";
+import { expect } from "@playwright/test";
+import { chooseOption, fillFields, openTab, pressButton } from "../support/actions";
+import { test } from "../support/fixtures";
+
+test.use({
+  referenceData: {
+    products: [
+      buildSeedProduct({ brand: "Tern", product: "Cirrus 2", weightGrams: 900 }),
+      buildSeedProduct({ product: "Ridge 2", weightGrams: 1200 }),
+      buildSeedProduct({ product: "Basin 2", weightGrams: 1500 }),
+      buildSeedProduct({ product: "Halo", category: "sleep", productType: "quilt" }),
+    ],
+    trails: [],
+  },
+});
+
+/** Waits until the preview has stored both the products and the category statistics. */
+async function waitForStoredCatalog(page) {
+  const readCache = () =>
+    new Promise((resolve) => {
+      indexedDB.open("keyval-store").onsuccess = ({ target }) => {
+        const request = target.result.transaction("keyval").objectStore("keyval").get("queryCache");
+        request.onsuccess = () => resolve(JSON.parse(request.result ?? "{}"));
+      };
+    });
+  await expect.poll(() => page.evaluate(readCache)).toHaveProperty("clientState.queries.length", 2);
+}
+
+test("acceptance 12: a 900 g product is 300 g (25%) lighter than a 1,200 g median", async ({
+  page,
+  account,
+}) => {
+  await account.openApp(page);
+  await openTab(page, "Research");
+
+  await pressButton(page, /^Cirrus 2/);
+
+  await expect(page.getByText("300 g (25%) lighter than median", { exact: true })).toBeVisible();
+});
+
+test("an unvisited category opens after a restart without a connection", async ({
+  page,
+  account,
+}) => {
+  await account.openApp(page, "/research");
+  await waitForStoredCatalog(page);
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+
+  await chooseOption(page, "Sleep");
+
+  await expect(page.getByRole("button", { name: /^Halo/ })).toBeVisible();
+});
+
+test("Research loads by itself when the connection returns", async ({ page, context, account }) => {
+  await account.openApp(page);
+  await context.setOffline(true);
+  await openTab(page, "Research");
+  await page.getByText("Research needs a connection").waitFor();
+
+  await context.setOffline(false);
+
+  await expect(page.getByRole("button", { name: /^Cirrus 2/ })).toBeVisible();
+});
+
+test("a misspelled name is filled from the catalog", async ({ page, account }) => {
+  await account.openApp(page);
+  await pressButton(page, "Add item");
+  await fillFields(page, { Product: "cirus" });
+
+  await pressButton(page, "Fill from catalog");
+  await pressButton(page, /^Cirrus 2/);
+  await pressButton(page, "Save");
+
+  await expect
+    .poll(() => account.listRecords("gearItem"))
+    .toMatchObject([
+      { brand: "Tern", product: "Cirrus 2", weightGrams: 900, catalogId: expect.any(String) },
+    ]);
+});
