@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { buildHikerProfile, buildPack, buildTrip } from "@tareline/core/test";
+import { buildHikerProfile, buildKit, buildPack, buildTrip } from "@tareline/core/test";
 import { chooseOption, fillFields, openTab, pressButton } from "../support/actions";
 import { generateEmail, openServerAccount, test } from "../support/fixtures";
 import { buildSampleTrip } from "../support/sampleTrip";
@@ -27,6 +27,15 @@ test("acceptance 3: a fourth pack opens Upgrade and is not created", async ({ pa
   await expect(page.getByText("You’ve used your 3 free packs.")).toBeVisible();
   await pressButton(page, "Close");
   await expect(page.getByText(/^Pack \d$/)).toHaveCount(3);
+});
+
+test("acceptance 4: a second kit opens Upgrade", async ({ page, account }) => {
+  await account.pushRecords(buildKit());
+  await account.openApp(page, "/kits");
+
+  await pressButton(page, "New kit");
+
+  await expect(page.getByText("You’ve used your 1 free kit.")).toBeVisible();
 });
 
 test("acceptance 10: Calories is locked, and shows a figure after a purchase", async ({
