@@ -57,7 +57,7 @@ test("calorie estimate", async ({ page, account, server }) => {
   await account.pushRecords(buildEdit(pack, { profileId: profile.id }));
   await grantEntitlement(server.db, account.user.email);
   await account.openApp(page, `/packs/${pack.id}`);
-  await page.getByText("kcal/day").scrollIntoViewIfNeeded();
+  await page.getByRole("button", { name: "Profile" }).scrollIntoViewIfNeeded();
   await captureScreen(page, "pack-calories", "kcal/day");
   await pressButton(page, /^Calories/);
   await captureScreen(page, "calories", "Whole trip");

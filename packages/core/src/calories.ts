@@ -34,6 +34,7 @@ export interface CalorieEstimate {
   hikingKcal: number;
   dailyKcal: number;
   tripKcal: number;
+  dailyDistanceKm: number;
   /** The non-zero terms of `dailyKcal`, as integers whose sum is exactly `dailyKcal`. */
   components: CalorieComponent[];
 }
@@ -71,12 +72,13 @@ export function estimateCalories(
   if (trip.distanceKm === null) return null;
   const dayCount = countTripDays(trip.startDate, trip.endDate);
   const loadKg = profile.weightKg + packGrams / GRAMS_PER_UNIT.kg;
-  const tripKcalPerKg =
-    KCAL_PER_KG_PER_KM * trip.distanceKm + KCAL_PER_KG_PER_GAIN_M * (trip.elevationGainM ?? 0);
+  const dailyDistanceKm = trip.distanceKm / dayCount;
+  const dailyGainM = (trip.elevationGainM ?? 0) / dayCount;
+  const kcalPerKg = KCAL_PER_KG_PER_KM * dailyDistanceKm + KCAL_PER_KG_PER_GAIN_M * dailyGainM;
   const effortFactor = TERRAIN_FACTORS[trip.terrain ?? "trail"] * PACE_FACTORS[trip.pace];
 
   const bmrKcal = calculateBmrKcal(profile);
-  const hikingKcal = loadKg * (tripKcalPerKg / dayCount) * effortFactor;
+  const hikingKcal = loadKg * kcalPerKg * effortFactor;
   const restingKcal = bmrKcal * RESTING_ACTIVITY_FACTOR;
   const activeKcal = restingKcal + hikingKcal;
   const coldAdjustedKcal = activeKcal * calculateColdFactor(trip);
@@ -93,6 +95,7 @@ export function estimateCalories(
     hikingKcal,
     dailyKcal,
     tripKcal: dailyKcal * dayCount,
+    dailyDistanceKm,
     components: components.filter((component) => component.kcal !== 0),
   };
 }

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/controls/Button";
 import { Column } from "@/components/layout/Flex";
 import { Notice } from "@/components/Notice";
-import type { StorePurchase } from "@/services/types";
 import type { ColorName } from "@/theme/tokens";
 import { OfferForm } from "./OfferForm";
 import type { PurchaseResult } from "./purchases";
@@ -21,30 +20,14 @@ const RESULT_COLORS: Record<PurchaseResult["status"], ColorName> = {
 };
 
 /** The last request's result and the next step. A paid purchase is activated, not offered again. */
-export function PurchasePanel({ activeRequest, result, startRequest }: PurchaseFlow): ReactNode {
+export function PurchasePanel({
+  activeRequest,
+  result,
+  pendingPurchase,
+  startRequest,
+}: PurchaseFlow): ReactNode {
   const { t } = useTranslation();
-
-  function renderNextStep(): ReactNode {
-    if (activeRequest?.type === "activate") return renderActivateButton(activeRequest.purchase);
-    if (result?.status === "activationPending") return renderActivateButton(result.purchase);
-    return (
-      <OfferForm
-        isBusy={activeRequest !== null}
-        onSubmit={(offerId) => startRequest({ type: "purchase", offerId })}
-      />
-    );
-  }
-
-  function renderActivateButton(purchase: StorePurchase): ReactNode {
-    return (
-      <Button
-        label={t("billing.activate")}
-        isBusy={activeRequest !== null}
-        onPress={() => startRequest({ type: "activate", purchase })}
-      />
-    );
-  }
-
+  const isBusy = activeRequest !== null;
   return (
     <Column>
       {result && (
@@ -53,7 +36,18 @@ export function PurchasePanel({ activeRequest, result, startRequest }: PurchaseF
           message={t(`billing.results.${result.status}`)}
         />
       )}
-      {renderNextStep()}
+      {pendingPurchase ? (
+        <Button
+          label={t("billing.activate")}
+          isBusy={isBusy}
+          onPress={() => startRequest({ type: "activate", purchase: pendingPurchase })}
+        />
+      ) : (
+        <OfferForm
+          isBusy={isBusy}
+          onSubmit={(offerId) => startRequest({ type: "purchase", offerId })}
+        />
+      )}
     </Column>
   );
 }

@@ -53,11 +53,15 @@ export function UpgradeScreen(): ReactNode {
       </View>
       <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal }]}>
         {!isCompact && <AppMark />}
-        <Column gap="xs" style={isCompact && styles.compactHeading}>
+        <Column gap="xs">
           <Text variant="eyebrow" color="accent">
             {t("billing.proName")}
           </Text>
-          <Text variant={isCompact ? "heading" : "title"} role="heading">
+          <Text
+            variant={isCompact ? "heading" : "title"}
+            role="heading"
+            style={isCompact && styles.compactHeading}
+          >
             {isPro ? t("billing.alreadyPro") : t(`billing.reasons.${reason}.title`)}
           </Text>
           <Text color="textSecondary">
@@ -92,6 +96,7 @@ export function UpgradeScreen(): ReactNode {
 const styles = StyleSheet.create({
   closeButton: { position: "absolute", right: spacing.gutter, zIndex: 1 },
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.lg, paddingTop: spacing.xl },
+  // Without the mark above it, the heading can be level with the close button.
   compactHeading: { paddingRight: sizes.touchTarget },
   footer: { paddingTop: spacing.md },
 });

@@ -17,6 +17,8 @@ export interface PurchaseFlow {
   activeRequest: PurchaseRequest | null;
   /** The result of the last request, until the next one starts. */
   result: PurchaseResult | undefined;
+  /** A purchase that the store accepted and the server has yet to confirm. */
+  pendingPurchase: StorePurchase | null;
   startRequest(request: PurchaseRequest): void;
 }
 
@@ -27,6 +29,8 @@ export function usePurchaseFlow(): PurchaseFlow {
   const { billing } = useServices();
   const showToast = useToast();
   const mutation = useMutation({ mutationFn: runRequest });
+  const activeRequest = mutation.isPending ? mutation.variables : null;
+  const result = mutation.data;
 
   function runRequest(request: PurchaseRequest): Promise<PurchaseResult> {
     switch (request.type) {
@@ -45,9 +49,15 @@ export function usePurchaseFlow(): PurchaseFlow {
     navigateBack();
   }
 
+  function getPendingPurchase(): StorePurchase | null {
+    if (activeRequest?.type === "activate") return activeRequest.purchase;
+    return result?.status === "activationPending" ? result.purchase : null;
+  }
+
   return {
-    activeRequest: mutation.isPending ? mutation.variables : null,
-    result: mutation.data,
+    activeRequest,
+    result,
+    pendingPurchase: getPendingPurchase(),
     startRequest(request) {
       // A callback passed to `mutate` is skipped after unmount, so it cannot close another screen.
       if (!mutation.isPending) mutation.mutate(request, { onSuccess: closeIfActivated });

@@ -1,13 +1,11 @@
 import {
   type CalorieEstimate,
-  countTripDays,
   formatMeasurement,
   formatNumber,
   formatWeight,
 } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import type { Trip } from "@/api/schema.generated";
 import { Card } from "@/components/Card";
 import { HeroFigure } from "@/components/HeroFigure";
 import { Column, Row } from "@/components/layout/Flex";
@@ -18,18 +16,12 @@ import { selectUnitSystem } from "@/store/unitSystem";
 
 interface CalorieSummaryCardProps {
   estimate: CalorieEstimate;
-  trip: Trip;
   packGrams: number;
 }
 
-export function CalorieSummaryCard({
-  estimate,
-  trip,
-  packGrams,
-}: CalorieSummaryCardProps): ReactNode {
+export function CalorieSummaryCard({ estimate, packGrams }: CalorieSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useAppSelector(selectUnitSystem);
-  const dailyDistanceKm = (trip.distanceKm ?? 0) / countTripDays(trip.startDate, trip.endDate);
   return (
     <Card hasContours>
       <Column gap="xxs">
@@ -49,7 +41,7 @@ export function CalorieSummaryCard({
         />
         <StatTile
           label={t("calories.dailyDistance")}
-          value={formatMeasurement("distance", dailyDistanceKm, unitSystem)}
+          value={formatMeasurement("distance", estimate.dailyDistanceKm, unitSystem)}
         />
         <StatTile label={t("calories.packWeight")} value={formatWeight(packGrams, unitSystem)} />
       </Row>

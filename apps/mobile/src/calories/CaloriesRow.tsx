@@ -7,6 +7,7 @@ import { useIsPro } from "@/billing/useIsPro";
 import { Card } from "@/components/Card";
 import { SpringTouchable } from "@/components/controls/SpringTouchable";
 import { Icon } from "@/components/Icon";
+import { useIsCompact } from "@/components/layout/useIsCompact";
 import { Text } from "@/components/Text";
 import { joinDetails } from "@/lib/joinDetails";
 import { colors, sizes, spacing } from "@/theme/tokens";
@@ -16,6 +17,7 @@ import { useCalorieEstimate } from "./useCalorieEstimate";
 export function CaloriesRow({ pack }: { pack: Pack }): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
+  const isCompact = useIsCompact();
   const { profile, estimate } = useCalorieEstimate(pack);
 
   function getStatusText(): string {
@@ -32,7 +34,9 @@ export function CaloriesRow({ pack }: { pack: Pack }): ReactNode {
         <Icon name="fire" color={colors.warning} />
         <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {t("calories.title")}
-          {profile && <Text variant="caption" color="textMuted">{` · ${profile.name}`}</Text>}
+          {profile && !isCompact && (
+            <Text variant="caption" color="textMuted">{` · ${profile.name}`}</Text>
+          )}
         </Text>
         {!isPro && <Icon name="lock-outline" color={colors.accent} size={sizes.smallIcon} />}
         <Text

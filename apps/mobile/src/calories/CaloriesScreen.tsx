@@ -36,7 +36,7 @@ function CalorieCalculator({ pack }: { pack: Pack }): ReactNode {
     <ScrollContent>
       <DailyDistanceNotice trip={trip} />
       {estimate ? (
-        <CalorieSummaryCard estimate={estimate} trip={trip} packGrams={packGrams} />
+        <CalorieSummaryCard estimate={estimate} packGrams={packGrams} />
       ) : (
         <MissingInputsCard />
       )}
