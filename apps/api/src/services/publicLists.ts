@@ -6,7 +6,8 @@ import { gearItems, packItems, packs, trips, userSettings } from "../db/schema/r
 import type { PublicList } from "../schemas/publicList";
 import { SLUG_PATTERN } from "./shareLinks";
 
-interface SharedPack {
+export interface SharedPack {
+  slug: string;
   userId: string;
   /** Increases with every write to any of the owner's records. */
   userRevision: number;
@@ -41,7 +42,7 @@ export function prepareSharedPackLookup(
   return async (slug) => {
     if (!SLUG_PATTERN.test(slug)) return null;
     const [pack] = await query.execute({ slug });
-    return pack ? { ...pack, unitSystem: pack.unitSystem ?? "metric" } : null;
+    return pack ? { ...pack, slug, unitSystem: pack.unitSystem ?? "metric" } : null;
   };
 }
 
