@@ -1,6 +1,6 @@
 import "./preview.css";
 import { getDocumentAsync } from "expo-document-picker";
-import { del, delMany, get, getMany, keys, set, setMany } from "idb-keyval";
+import { del, delMany, entries, get, keys, set, setMany } from "idb-keyval";
 import { v4 as generateUuid } from "uuid";
 import type {
   FileService,
@@ -17,10 +17,11 @@ const keyValueStorage: KeyValueStorage = {
   setItem: (key, value) => set(key, value),
   removeItem: (key) => del(key),
   async multiGet(requestedKeys) {
-    const values = await getMany<string>(requestedKeys);
-    return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+    // One bulk read, as on a phone. IndexedDB would otherwise make a request for each key.
+    const values = new Map(await entries<string, string>());
+    return requestedKeys.map((key) => [key, values.get(key) ?? null]);
   },
-  multiSet: (entries) => setMany(entries),
+  multiSet: (writtenEntries) => setMany(writtenEntries),
   multiRemove: (removedKeys) => delMany(removedKeys),
 };
 

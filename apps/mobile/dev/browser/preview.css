@@ -17,3 +17,13 @@ body {
   max-width: 480px;
   margin-inline: auto;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under the navigator's `display: none`, a
+ * virtualized list measures its rows as 0 high and mounts all of them.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  /* biome-ignore lint/complexity/noImportantStyles: it overrides an inline style. */
+  display: flex !important;
+  visibility: hidden;
+}

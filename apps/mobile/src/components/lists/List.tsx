@@ -2,7 +2,6 @@ import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flas
 import { type ReactNode, useEffect, useRef } from "react";
 import { RefreshControl } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useHasBeenFocused } from "@/lib/useHasBeenFocused";
 import { colors, spacing } from "@/theme/tokens";
 
 export interface ListProps<Item> extends Omit<FlashListProps<Item>, "refreshing" | "onRefresh"> {
@@ -21,7 +20,6 @@ export function List<Item>({
   ...props
 }: ListProps<Item>): ReactNode {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const hasBeenFocused = useHasBeenFocused();
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
 
   useEffect(() => {
@@ -39,8 +37,6 @@ export function List<Item>({
     />
   );
 
-  // A list that is created on a covered screen, as by an import, is not laid out until it is shown.
-  if (!hasBeenFocused) return null;
   return (
     <FlashList
       ref={listRef}
