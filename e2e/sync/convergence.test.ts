@@ -54,7 +54,9 @@ it("three devices converge on the newest write to each record", async ({ server 
     await syncDevices(...devices);
 
     for (const device of devices) {
-      expect(device.getState().localCopy.records.gearItem).toMatchObject(expectedItems);
+      expect(Object.fromEntries(device.getState().localCopy.records.gearItem)).toMatchObject(
+        expectedItems,
+      );
     }
   });
 

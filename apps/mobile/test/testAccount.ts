@@ -21,5 +21,5 @@ export async function openTestAccount(records = [], serviceOverrides = {}) {
 
 /** Returns the store's version of `record`, even if it is a tombstone. */
 export function getLocalRecord(store, record) {
-  return store.getState().localCopy.records[record.type][record.id];
+  return store.getState().localCopy.records[record.type].get(record.id);
 }

@@ -6,7 +6,7 @@ import type { RootState } from "@/store/store";
 import { useIsPro } from "./useIsPro";
 
 export function selectVisibleCount(state: RootState, type: LimitedRecordType): number {
-  return Object.keys(state.localCopy.records[type]).filter((id) =>
+  return [...state.localCopy.records[type].keys()].filter((id) =>
     selectVisibleRecord(state, type, id),
   ).length;
 }

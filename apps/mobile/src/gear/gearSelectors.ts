@@ -38,8 +38,8 @@ export const selectGearUsages = createSelector(
   (records, gearItemId): GearUsage[] =>
     findLinesOfGearItem(records, gearItemId).flatMap((line) => {
       const container =
-        line.type === "packItem" ? records.pack[line.packId] : records.kit[line.kitId];
-      const trip = container?.type === "pack" ? records.trip[container.tripId] : undefined;
+        line.type === "packItem" ? records.pack.get(line.packId) : records.kit.get(line.kitId);
+      const trip = container?.type === "pack" ? records.trip.get(container.tripId) : undefined;
       return container && isVisible(records, container) ? [{ container, trip }] : [];
     }),
 );

@@ -30,7 +30,7 @@ export const selectKitLines = createSelector(
     const lines = kitItems
       .filter((kitItem) => kitItem.kitId === kitId)
       .flatMap((kitItem) => {
-        const gearItem = gearItems[kitItem.gearItemId];
+        const gearItem = gearItems.get(kitItem.gearItemId);
         return gearItem && !gearItem.deleted ? [buildKitLine(kitItem, gearItem)] : [];
       });
     return sortByGearName(lines, (line) => line.gearItem);

@@ -1,5 +1,6 @@
 import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { WeightLine } from "@tareline/core";
+import { shallowEqual } from "react-redux";
 import type { GearItem, Pack, PackItem } from "@/api/schema.generated";
 import { sortByGearName } from "@/gear/gearFilter";
 import { compareText } from "@/lib/compareText";
@@ -33,21 +34,29 @@ const selectPackItemsByPackId = createSelector(
   },
 );
 
-/** Selects a pack's visible lines, in order of name. Components use `usePackLines`. */
-export const selectPackLines = createSelector(
-  [
-    selectPackItemsByPackId,
-    createTableSelector("gearItem"),
-    (_state: RootState, packId: string) => packId,
-  ],
-  (itemsByPackId, gearItems, packId): PackLine[] => {
-    const lines = (itemsByPackId.get(packId) ?? []).flatMap((packItem) => {
-      const gearItem = gearItems[packItem.gearItemId];
-      return gearItem && !gearItem.deleted ? [buildPackLine(packItem, gearItem)] : [];
-    });
-    return sortByGearName(lines, (line) => line.gearItem);
-  },
-);
+/** Each pack has its own selector, so an edit to one pack does not rebuild the lines of the others. */
+const getLinesSelector = weakMapMemoize((packId: string) => {
+  const selectPackItems = createSelector(
+    [selectPackItemsByPackId],
+    (itemsByPackId): PackItem[] => itemsByPackId.get(packId) ?? [],
+    { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+  );
+  return createSelector(
+    [selectPackItems, createTableSelector("gearItem")],
+    (packItems, gearItems): PackLine[] => {
+      const lines = packItems.flatMap((packItem) => {
+        const gearItem = gearItems.get(packItem.gearItemId);
+        return gearItem && !gearItem.deleted ? [buildPackLine(packItem, gearItem)] : [];
+      });
+      return sortByGearName(lines, (line) => line.gearItem);
+    },
+  );
+});
+
+/** Selects a pack's visible lines, in order of name. */
+export function selectPackLines(state: RootState, packId: string): PackLine[] {
+  return getLinesSelector(packId)(state);
+}
 
 /** Selects a trip's packs, in order of name. */
 export const selectTripPacks = createSelector(

@@ -26,7 +26,7 @@ export function selectPackProfile(state: RootState, pack: Pack): HikerProfile | 
 
 export function selectProfilePackCount(state: RootState, profileId: string): number {
   const { records } = state.localCopy;
-  return Object.values(records.pack).filter(
+  return [...records.pack.values()].filter(
     (pack) => pack.profileId === profileId && isVisible(records, pack),
   ).length;
 }

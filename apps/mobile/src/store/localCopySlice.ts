@@ -1,8 +1,12 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { getRecordKey, type RecordReference } from "@tareline/core";
+import { enableMapSet } from "immer";
+import { shallowEqual } from "react-redux";
 import type { Entitlement, PullResponse, PushResponse, SyncRecord } from "@/api/schema.generated";
 import { INITIAL_CHECKPOINT, type LocalCopy, resetCursor } from "./localCopy";
 import { createRecordTables, setRecord } from "./records";
+
+enableMapSet();
 
 const initialState: LocalCopy = {
   records: createRecordTables(),
@@ -14,9 +18,10 @@ const initialState: LocalCopy = {
 /** The merge rule of push and pull: the local record stays only if it is dirty and strictly newer. */
 function mergeServerRecord(state: LocalCopy, serverRecord: SyncRecord): void {
   const key = getRecordKey(serverRecord);
-  const localRecord = state.records[serverRecord.type][serverRecord.id];
+  const localRecord = state.records[serverRecord.type].get(serverRecord.id);
   if (localRecord && key in state.queue && localRecord.updatedAt > serverRecord.updatedAt) return;
-  setRecord(state.records, serverRecord);
+  // Every edit returns in the push response and again in a pull; an equal copy must render nothing.
+  if (!shallowEqual(localRecord, serverRecord)) setRecord(state.records, serverRecord);
   delete state.queue[key];
 }
 
@@ -36,7 +41,7 @@ export const localCopySlice = createSlice({
 
     recordsDiscarded(state, { payload: references }: PayloadAction<RecordReference[]>) {
       for (const reference of references) {
-        delete state.records[reference.type][reference.id];
+        state.records[reference.type].delete(reference.id);
         delete state.queue[getRecordKey(reference)];
       }
       state.checkpoint = resetCursor(state.checkpoint);
@@ -47,7 +52,7 @@ export const localCopySlice = createSlice({
       for (const rejection of response.rejectedRecords) {
         const entry = state.queue[getRecordKey(rejection)];
         // A record that was edited during the push has not been rejected in its current version.
-        if (entry && state.records[entry.type][entry.id]?.updatedAt === rejection.updatedAt) {
+        if (entry && state.records[entry.type].get(entry.id)?.updatedAt === rejection.updatedAt) {
           entry.rejectionReason = rejection.reason;
         }
       }

@@ -13,7 +13,7 @@ export function saveRecords(drafts: readonly RecordDraft[]): AppThunk {
     const { records, checkpoint } = getState().localCopy;
     const serverTimeMs = getTimeMs() + checkpoint.serverClockOffsetMs;
     const stampedRecords = drafts.map((draft) => {
-      const previous = records[draft.type][draft.id];
+      const previous = records[draft.type].get(draft.id);
       const minTimeMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
       return { ...draft, updatedAt: new Date(Math.max(serverTimeMs, minTimeMs)).toISOString() };
     });
@@ -31,7 +31,7 @@ export function updateRecord<Type extends RecordType>(
   changes: Partial<RecordFields<Type>>,
 ): AppThunk {
   return (dispatch, getState) => {
-    const record: RecordDraft | undefined = getState().localCopy.records[type][id];
+    const record: RecordDraft | undefined = getState().localCopy.records[type].get(id);
     if (!record || record.deleted) return;
     const draft = { ...record, ...changes };
     if (JSON.stringify(draft) !== JSON.stringify(record)) dispatch(saveRecords([draft]));

@@ -7,7 +7,9 @@ import type { RootState } from "./store";
 export function isVisible(tables: RecordTables, record: SyncRecord | undefined): boolean {
   return (
     record?.deleted === false &&
-    getParentReferences(record).every((parent) => isVisible(tables, tables[parent.type][parent.id]))
+    getParentReferences(record).every((parent) =>
+      isVisible(tables, tables[parent.type].get(parent.id)),
+    )
   );
 }
 
@@ -17,7 +19,7 @@ export function selectVisibleRecord<Type extends RecordType>(
   id: string,
 ): RecordOf<Type> | undefined {
   const { records } = state.localCopy;
-  const record: RecordOf<Type> | undefined = records[type][id];
+  const record: RecordOf<Type> | undefined = records[type].get(id);
   return isVisible(records, record) ? record : undefined;
 }
 
@@ -30,7 +32,7 @@ export function createTableSelector<Type extends RecordType>(
 
 /** Returns the records of `table` that are not tombstones. It does not check their parents. */
 export function listUndeletedRecords<Entry extends SyncRecord>(
-  table: Record<string, Entry>,
+  table: ReadonlyMap<string, Entry>,
 ): Entry[] {
-  return Object.values(table).filter((record) => !record.deleted);
+  return [...table.values()].filter((record) => !record.deleted);
 }

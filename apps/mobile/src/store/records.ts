@@ -19,23 +19,26 @@ export type RecordDraft<Type extends RecordType = RecordType> = {
   [Member in Type]: Omit<RecordOf<Member>, "updatedAt">;
 }[Type];
 
-/** Every record on the device, tombstones included, by type and id. */
-export type RecordTables = { [Type in RecordType]: Record<string, RecordOf<Type>> };
+/**
+ * Every record on the device, tombstones included, by type and id. An edit copies its table, and a
+ * `Map` of thousands of entries is copied and iterated several times faster than an object.
+ */
+export type RecordTables = { [Type in RecordType]: Map<string, RecordOf<Type>> };
 
 export function createRecordTables(): RecordTables {
   return {
-    userSettings: {},
-    hikerProfile: {},
-    gearItem: {},
-    trip: {},
-    kit: {},
-    pack: {},
-    kitItem: {},
-    packItem: {},
+    userSettings: new Map(),
+    hikerProfile: new Map(),
+    gearItem: new Map(),
+    trip: new Map(),
+    kit: new Map(),
+    pack: new Map(),
+    kitItem: new Map(),
+    packItem: new Map(),
   };
 }
 
 export function setRecord(tables: RecordTables, record: SyncRecord): void {
-  const table: Record<string, SyncRecord> = tables[record.type];
-  table[record.id] = record;
+  const table: Map<string, SyncRecord> = tables[record.type];
+  table.set(record.id, record);
 }

@@ -4,7 +4,8 @@ import { saveRecords } from "./recordActions";
 import type { AppThunk, RootState } from "./store";
 
 function selectUserSettings(state: RootState): UserSettings | undefined {
-  return Object.values(state.localCopy.records.userSettings)[0];
+  const [userSettings] = state.localCopy.records.userSettings.values();
+  return userSettings;
 }
 
 export function selectUnitSystem(state: RootState): UnitSystem {

@@ -19,7 +19,7 @@ function selectRecordName(state: RootState, record: SyncRecord | undefined): str
   if (!record || record.type === "userSettings") return undefined;
   if (record.type === "gearItem") return getGearTitle(record);
   if ("name" in record) return record.name;
-  return selectRecordName(state, state.localCopy.records.gearItem[record.gearItemId]);
+  return selectRecordName(state, state.localCopy.records.gearItem.get(record.gearItemId));
 }
 
 function getEditorPath(record: SyncRecord): string {

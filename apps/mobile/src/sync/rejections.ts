@@ -18,7 +18,7 @@ const selectAllRejections = createSelector(
   [(state: RootState) => state.localCopy.queue, (state: RootState) => state.localCopy.records],
   (queue, records): Rejection[] =>
     Object.values(queue).flatMap(({ type, id, rejectionReason }) => {
-      const record = records[type][id];
+      const record = records[type].get(id);
       return record && rejectionReason ? [{ record, reason: rejectionReason }] : [];
     }),
 );

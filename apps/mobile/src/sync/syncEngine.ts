@@ -27,7 +27,7 @@ interface SyncEngineDependencies {
 function listQueuedRecords({ queue, records }: LocalCopy, includesRejected: boolean): SyncRecord[] {
   return Object.values(queue)
     .filter((entry) => includesRejected || entry.rejectionReason === null)
-    .flatMap((entry) => records[entry.type][entry.id] ?? [])
+    .flatMap((entry) => records[entry.type].get(entry.id) ?? [])
     .sort(
       (left, right) =>
         RECORD_TYPES.indexOf(left.type) - RECORD_TYPES.indexOf(right.type) ||

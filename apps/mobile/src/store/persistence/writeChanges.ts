@@ -1,29 +1,31 @@
-import { getRecordKey, RECORD_TYPES, type RecordType } from "@tareline/core";
+import { getRecordKey, RECORD_TYPES, type RecordReference } from "@tareline/core";
 import type { KeyValueStorage } from "@/services/types";
-import type { LocalCopy } from "../localCopy";
+import type { LocalCopy, QueueEntry } from "../localCopy";
 import { getCheckpointKey, getEntitlementKey, getEntryKey, serializeEntry } from "./storageFormat";
 
-/** Returns the keys whose values differ by reference, added and removed keys included. */
-function findChangedKeys(saved: Record<string, object>, current: Record<string, object>): string[] {
-  if (saved === current) return [];
-  const writtenKeys = Object.keys(current).filter((key) => current[key] !== saved[key]);
-  const removedKeys = Object.keys(saved).filter((key) => !(key in current));
-  return [...writtenKeys, ...removedKeys];
+function findChangedQueueEntries(saved: LocalCopy, current: LocalCopy): QueueEntry[] {
+  if (saved.queue === current.queue) return [];
+  return Object.entries({ ...saved.queue, ...current.queue })
+    .filter(([key]) => saved.queue[key] !== current.queue[key])
+    .map(([, entry]) => entry);
 }
 
-/** Returns the ids of the records of `type` whose content or queue entry changed. */
-function findChangedIds(
-  saved: LocalCopy,
-  current: LocalCopy,
-  type: RecordType,
-  changedQueueKeys: string[],
-): Set<string> {
-  const ids = new Set(findChangedKeys(saved.records[type], current.records[type]));
-  for (const key of changedQueueKeys) {
-    const entry = current.queue[key] ?? saved.queue[key];
-    if (entry?.type === type) ids.add(entry.id);
-  }
-  return ids;
+/**
+ * Returns the records whose content or queue entry changed, parents first. That includes the
+ * removed records, because only a queued record can be removed.
+ */
+function findChangedRecords(saved: LocalCopy, current: LocalCopy): RecordReference[] {
+  const changedEntries = findChangedQueueEntries(saved, current);
+  return RECORD_TYPES.flatMap((type) => {
+    const ids = new Set(changedEntries.filter((entry) => entry.type === type).map(({ id }) => id));
+    const savedTable = saved.records[type];
+    if (current.records[type] !== savedTable) {
+      for (const record of current.records[type].values()) {
+        if (record !== savedTable.get(record.id)) ids.add(record.id);
+      }
+    }
+    return [...ids].map((id) => ({ type, id }));
+  });
 }
 
 /**
@@ -36,22 +38,15 @@ export async function writeChanges(
   saved: LocalCopy,
   current: LocalCopy,
 ): Promise<void> {
-  const changedQueueKeys = findChangedKeys(saved.queue, current.queue);
   const writtenEntries: [string, string][] = [];
   const removedKeys: string[] = [];
-  for (const type of RECORD_TYPES) {
-    for (const id of findChangedIds(saved, current, type, changedQueueKeys)) {
-      const record = current.records[type][id];
-      if (record) {
-        const queueEntry = current.queue[getRecordKey(record)];
-        const rejectionReason = queueEntry?.rejectionReason ?? null;
-        writtenEntries.push(
-          serializeEntry(userId, { record, isDirty: queueEntry !== undefined, rejectionReason }),
-        );
-      } else {
-        removedKeys.push(getEntryKey(userId, { type, id }));
-      }
-    }
+  for (const reference of findChangedRecords(saved, current)) {
+    const record = current.records[reference.type].get(reference.id);
+    const queueEntry = current.queue[getRecordKey(reference)];
+    const isDirty = queueEntry !== undefined;
+    const rejectionReason = queueEntry?.rejectionReason ?? null;
+    if (record) writtenEntries.push(serializeEntry(userId, { record, isDirty, rejectionReason }));
+    else removedKeys.push(getEntryKey(userId, reference));
   }
 
   if (writtenEntries.length > 0) await storage.multiSet(writtenEntries);
