@@ -1,7 +1,7 @@
 import { createFakeBilling } from "../dev/fakeBilling";
 import { createMemoryStorage, createMemoryTokenStorage } from "./memoryStorage";
 
-export function createFakeNetworkMonitor() {
+function createFakeNetworkMonitor() {
   const listeners = new Set();
   return {
     subscribe(listener) {

@@ -20,7 +20,7 @@ export interface RecordReference {
 }
 
 /** The fields through which a record refers to its parents. */
-export type ParentFields =
+type ParentFields =
   | { type: "pack"; tripId: string }
   | { type: "packItem"; packId: string; gearItemId: string }
   | { type: "kitItem"; kitId: string; gearItemId: string }

@@ -4,7 +4,7 @@ import type { ErrorCode, ErrorResponse } from "./schema.generated";
 export type ApiClient = AxiosInstance;
 
 /** `unreachable` means that no response came from the API: no network, a timeout or a proxy error. */
-export type ApiErrorCode = ErrorCode | "unreachable";
+type ApiErrorCode = ErrorCode | "unreachable";
 
 /** A failed request. Unlike an `AxiosError`, it holds neither the token nor the request body. */
 export class ApiError extends Error {

@@ -38,7 +38,7 @@ export type GearItemFormState = UseFormReturn<GearItemInputs, unknown, GearItemF
 
 export const WEIGHT_INPUT_UNITS = { metric: "g", imperial: "oz" } as const;
 
-export function formatWeightInput(grams: number, unitSystem: UnitSystem): string {
+function formatWeightInput(grams: number, unitSystem: UnitSystem): string {
   return String(roundTo(grams / GRAMS_PER_UNIT[WEIGHT_INPUT_UNITS[unitSystem]], 2));
 }
 

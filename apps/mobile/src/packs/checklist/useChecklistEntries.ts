@@ -5,7 +5,7 @@ import { selectPackLines } from "../packSelectors";
 export const CHECKLIST_FILTERS = ["all", "unpacked", "packed"] as const;
 export type ChecklistFilter = (typeof CHECKLIST_FILTERS)[number];
 
-export type ChecklistEntry = { type: "header"; id: Category } | { type: "line"; id: string };
+type ChecklistEntry = { type: "header"; id: Category } | { type: "line"; id: string };
 
 /** Entries hold only ids, so a tick renders the list only if `filter` then excludes its line. */
 export function useChecklistEntries(packId: string, filter: ChecklistFilter): ChecklistEntry[] {
