@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { Row } from "@/components/layout/Flex";
 import { Text } from "@/components/Text";
 import { colors, radii, sizes } from "@/theme/tokens";
@@ -17,6 +17,16 @@ export function CodeInput({
   onChange(code: string): void;
 }): ReactNode {
   const { t } = useTranslation();
+
+  function handleTextChange(text: string): void {
+    const digits = text.replace(/\D/g, "");
+    // Paste and autofill append to the digits already entered. A whole code replaces them.
+    const isWholeCodeAppended = digits.length === code.length + SIGN_IN_CODE_LENGTH;
+    onChange(
+      isWholeCodeAppended ? digits.slice(code.length) : digits.slice(0, SIGN_IN_CODE_LENGTH),
+    );
+  }
+
   return (
     <View>
       <Row aria-hidden>
@@ -29,12 +39,13 @@ export function CodeInput({
       <TextInput
         aria-label={t("auth.code.label")}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={handleTextChange}
         inputMode="numeric"
-        autoComplete="one-time-code"
+        // On Android, "one-time-code" means a code sent by SMS.
+        autoComplete={Platform.OS === "android" ? "email-otp" : "one-time-code"}
         keyboardAppearance="dark"
+        // `caretHidden` would also disable the paste menu.
         selectionColor={colors.transparent}
-        caretHidden
         autoFocus
         style={[StyleSheet.absoluteFill, styles.input]}
       />

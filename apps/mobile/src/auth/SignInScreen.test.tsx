@@ -55,6 +55,15 @@ describe("Sign in", () => {
     expect(screen.getByText(/That code is wrong/)).toBeOnTheScreen();
   });
 
+  it("accepts a code that is pasted after a wrong one", async () => {
+    await renderApp({ isSignedIn: false });
+    await signInWithCode("000000");
+
+    await fillFields({ "Sign-in code": `000000${SIGN_IN_CODE}` });
+
+    expect(await screen.findByText("No gear yet")).toBeOnTheScreen();
+  });
+
   it("sends a new code on request", async () => {
     const handleCodeRequest = jest.fn();
     await renderApp({ isSignedIn: false, routes: { "POST /auth/code": handleCodeRequest } });
