@@ -18,6 +18,7 @@ export const common = {
   rename: "Rename",
   retry: "Try again",
   save: "Save",
+  selected: "Selected",
   undo: "Undo",
   itemCount_one: "{{count}} item",
   itemCount_other: "{{count, number}} items",

@@ -8,12 +8,23 @@ import { Button } from "@/components/controls/Button";
 import { Icon } from "@/components/Icon";
 import { OverlayHeader } from "@/components/overlays/OverlayHeader";
 import { useOverlay } from "@/components/overlays/OverlayProvider";
+import { i18n } from "@/i18n";
 import { playSelectionHaptic } from "@/lib/haptics";
-import { colors, getTint, sizes } from "@/theme/tokens";
+import { colors, getTint, sizes, spacing } from "@/theme/tokens";
 import { typography } from "@/theme/typography";
 import { type DateRange, formatIsoDate, formatTripDates } from "../tripDates";
 
+/** Extends a day's touch target from 38 × 34 points to its whole cell. */
+const DAY_CELL_STYLES = {
+  "stylesheet.calendar.main": { dayContainer: { flex: 1 } },
+  "stylesheet.day.period": {
+    container: { height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  },
+};
+
 const CALENDAR_THEME: CalendarProps["theme"] = {
+  ...DAY_CELL_STYLES,
+  weekVerticalMargin: spacing.xxs,
   calendarBackground: colors.surface,
   dayTextColor: colors.text,
   todayTextColor: colors.accent,
@@ -36,6 +47,8 @@ function buildMarkedDates({ startDate, endDate }: DateRange): CalendarProps["mar
       const isEndpoint = date === startDate || date === endDate;
       const marking = {
         selected: true,
+        // The default label of a selected day includes "You have no entries for this day".
+        accessibilityLabel: i18n.t("common.selected"),
         startingDay: date === startDate,
         endingDay: date === endDate,
         color: isEndpoint ? colors.accent : getTint(colors.accent),
