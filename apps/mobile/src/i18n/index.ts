@@ -17,3 +17,7 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt them.
   interpolation: { escapeValue: false },
 });
+
+// The built-in format constructs and retains an `Intl.NumberFormat` for every distinct value.
+const numberFormat = new Intl.NumberFormat(i18n.language);
+i18n.services.formatter?.add("number", (value) => numberFormat.format(value));
