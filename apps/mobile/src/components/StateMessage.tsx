@@ -28,6 +28,7 @@ export function StateMessage({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingTop }]}
     >
       <Contours centerXFraction={0.5} centerY={paddingTop + RING_SIZE / 2} opacity={0.1} />

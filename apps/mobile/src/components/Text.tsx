@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
 import { type ColorName, colors } from "@/theme/tokens";
-import { type TextVariant, typography } from "@/theme/typography";
+import { MAX_FONT_SCALE, type TextVariant, typography } from "@/theme/typography";
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,7 +24,9 @@ export function Text({
 }: TextProps): ReactNode {
   return (
     <NativeText
-      maxFontSizeMultiplier={typography[variant].fontSize >= DISPLAY_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={
+        typography[variant].fontSize >= DISPLAY_FONT_SIZE ? 1.3 : MAX_FONT_SCALE
+      }
       style={[
         typography[variant],
         { color: colors[color] },

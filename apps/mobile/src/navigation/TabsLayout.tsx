@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "@/components/Icon";
 import { playSelectionHaptic } from "@/lib/haptics";
@@ -17,6 +18,10 @@ const TABS = [
 export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // Only Android enlarges the labels. iOS shows its large content viewer on a long press.
+  const extraLabelHeight =
+    Platform.OS === "android" ? typography.smallLabel.lineHeight * (fontScale - 1) : 0;
   return (
     <Tabs
       screenListeners={{ tabPress: playSelectionHaptic }}
@@ -25,7 +30,7 @@ export function TabsLayout(): ReactNode {
         tabBarInactiveTintColor: colors.textMuted,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: [typography.smallLabel, { fontWeight: "normal" }],
-        tabBarStyle: { height: sizes.listRow + insets.bottom },
+        tabBarStyle: { height: sizes.listRow + extraLabelHeight + insets.bottom },
       }}
     >
       {TABS.map((tab) => (

@@ -3,6 +3,7 @@ import { PALETTE } from "@tareline/core";
 export const colors = {
   ...PALETTE,
   scrim: "rgba(0, 0, 0, 0.64)",
+  textHighlight: `${PALETTE.accent}59`,
   transparent: "transparent",
 } as const;
 export type ColorName = keyof typeof PALETTE;

@@ -11,7 +11,12 @@ export const FONT_SOURCES = {
   Inter_700Bold,
   Inter_800ExtraBold,
   Syne_700Bold,
+  // An icon would otherwise load its font after the splash screen, and be blank until then.
+  MaterialDesignIcons: require("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"),
 };
+
+/** The largest factor by which the system text size enlarges text. iOS goes beyond 3. */
+export const MAX_FONT_SCALE = 2;
 
 export const typography = {
   hero: { fontFamily: "Inter_800ExtraBold", fontSize: 44, lineHeight: 52, letterSpacing: -1.2 },

@@ -15,6 +15,8 @@ const BAR_HEIGHT = 10;
 const MIN_BAR_PERCENT = 3;
 const LABEL_WIDTH = 76;
 const VALUE_WIDTH = 62;
+/** Larger text leaves no width for a bar between the label and the value, so it moves below them. */
+const MAX_INLINE_FONT_SCALE = 1.4;
 
 /** One labelled bar per category, scaled to the heaviest. */
 export function CategoryBarChart({
@@ -25,44 +27,66 @@ export function CategoryBarChart({
   unitSystem: UnitSystem;
 }): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
   const maxGrams = Math.max(...weights.map((weight) => weight.grams)) || 1;
 
   return (
     <Column gap="sm">
       {weights.map(({ category, grams }) => (
-        <Row key={category} accessible>
-          <Text
-            variant="caption"
-            color="textSecondary"
-            style={{ minWidth: LABEL_WIDTH * fontScale }}
-          >
-            {t(`common.categories.${category}`)}
-          </Text>
-          <View aria-hidden style={styles.bar}>
-            <Svg width="100%" height={BAR_HEIGHT}>
-              <Rect
-                width={`${Math.max((grams / maxGrams) * 100, MIN_BAR_PERCENT)}%`}
-                height={BAR_HEIGHT}
-                rx={BAR_HEIGHT / 2}
-                fill={CATEGORY_COLORS[category]}
-              />
-            </Svg>
-          </View>
-          <Text
-            variant="label"
-            isTabular
-            style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}
-          >
-            {formatWeight(grams, unitSystem)}
-          </Text>
-        </Row>
+        <ChartRow
+          key={category}
+          label={t(`common.categories.${category}`)}
+          value={formatWeight(grams, unitSystem)}
+          percent={Math.max((grams / maxGrams) * 100, MIN_BAR_PERCENT)}
+          color={CATEGORY_COLORS[category]}
+        />
       ))}
     </Column>
   );
 }
 
+interface ChartRowProps {
+  label: string;
+  value: string;
+  percent: number;
+  color: string;
+}
+
+function ChartRow({ label, value, percent, color }: ChartRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
+  const bar = (
+    <View aria-hidden style={isInline && styles.inlineBar}>
+      <Svg width="100%" height={BAR_HEIGHT}>
+        <Rect width={`${percent}%`} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={color} />
+      </Svg>
+    </View>
+  );
+
+  return (
+    <Column gap="xxs" accessible>
+      <Row isJustified>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={isInline && { minWidth: LABEL_WIDTH * fontScale }}
+        >
+          {label}
+        </Text>
+        {isInline && bar}
+        <Text
+          variant="label"
+          isTabular
+          style={[styles.value, isInline && { minWidth: VALUE_WIDTH * fontScale }]}
+        >
+          {value}
+        </Text>
+      </Row>
+      {!isInline && bar}
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  bar: { flex: 1 },
+  inlineBar: { flex: 1 },
   value: { textAlign: "right" },
 });

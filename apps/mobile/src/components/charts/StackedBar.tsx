@@ -26,7 +26,13 @@ export function StackedBar({
     .join(", ");
 
   return (
-    <View role="img" aria-label={description} aria-hidden={weights.length === 0} style={styles.bar}>
+    <View
+      accessible={weights.length > 0}
+      role="img"
+      aria-label={description}
+      aria-hidden={weights.length === 0}
+      style={styles.bar}
+    >
       {weights.map(({ category, grams }) => (
         <View
           key={category}

@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import { colors, radii, sizes, spacing } from "@/theme/tokens";
-import { typography } from "@/theme/typography";
+import { MAX_FONT_SCALE, typography } from "@/theme/typography";
 import { Icon, type IconName } from "../Icon";
 
 export interface InputBoxProps extends Omit<TextInputProps, "style" | "onFocus" | "onBlur"> {
@@ -12,6 +12,9 @@ export interface InputBoxProps extends Omit<TextInputProps, "style" | "onFocus" 
   hasError?: boolean;
   onFocusChange?(isFocused: boolean): void;
 }
+
+/** iOS makes the highlight translucent. Android paints it as given, behind near-white text. */
+const SELECTION_COLOR = Platform.OS === "android" ? colors.textHighlight : colors.accent;
 
 export function InputBox({
   icon,
@@ -33,7 +36,10 @@ export function InputBox({
       <TextInput
         keyboardAppearance="dark"
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={colors.accent}
+        cursorColor={colors.accent}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => handleFocusChange(true)}
         onBlur={() => handleFocusChange(false)}
         style={[styles.input, props.multiline && styles.multiline]}

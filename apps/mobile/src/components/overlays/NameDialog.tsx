@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { Button } from "../controls/Button";
 import { InputBox } from "../controls/InputBox";
 import { Field } from "../forms/Field";
@@ -23,10 +24,14 @@ export function NameDialog({
 }: NameDialogOptions): ReactNode {
   const { t } = useTranslation();
   const { closeOverlay } = useOverlay();
+  const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const result = buildNameSchema().safeParse(text);
   const error = hasSubmitted ? result.error?.issues[0]?.message : undefined;
+
+  // iOS applies `selectTextOnFocus` to a `focus()` call, but not to `autoFocus`.
+  useEffect(() => inputRef.current?.focus(), []);
 
   function submitName(): void {
     setHasSubmitted(true);
@@ -40,6 +45,7 @@ export function NameDialog({
       <OverlayHeader title={title} />
       <Field label={t("common.name")} error={error}>
         <InputBox
+          ref={inputRef}
           aria-label={t("common.name")}
           value={text}
           onChangeText={setText}

@@ -29,7 +29,8 @@ export function OverlayFrame({
   return (
     <View
       role="dialog"
-      aria-modal
+      // `View` ignores `aria-modal` and is then flattened, so it would miss the escape gesture.
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}
     >

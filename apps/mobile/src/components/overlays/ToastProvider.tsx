@@ -1,5 +1,6 @@
 import { createContext, type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/lib/useRequiredContext";
@@ -25,7 +26,9 @@ export function useToast(): (toast: Toast) => void {
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
-  const bottom = useSafeAreaInsets().bottom + sizes.button + spacing.xxl;
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const bottom = Math.max(insets.bottom, keyboardHeight) + sizes.button + spacing.xxl;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
