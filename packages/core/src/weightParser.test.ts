@@ -13,6 +13,7 @@ describe("parseWeight", () => {
     ["1 lb 4 oz", 566.99],
     ["1 lb. 4 oz.", 566.99],
     ["1 lb, 4 oz", 566.99],
+    ["1lb,4oz", 566.99],
     [" 2 Ounces ", 56.699],
   ])("reads %j as %d g", (text, expectedGrams) => {
     expect(parseWeight(text, "g")).toBe(expectedGrams);

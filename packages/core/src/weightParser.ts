@@ -38,7 +38,7 @@ export function splitWeightTerms(text: string): WeightTerm[] | null {
   if (minorUnit !== MINOR_UNITS[unit]) return null;
   return [
     { amountText, unit },
-    { amountText: minorAmountText.replace(/^,\s+/, ""), unit: minorUnit },
+    { amountText: minorAmountText.replace(/^,\s*/, ""), unit: minorUnit },
   ];
 }
 
