@@ -1,11 +1,9 @@
+import { MIN_TYPE_PRODUCT_COUNT } from "@tareline/core";
 import { and, count, eq, sql } from "drizzle-orm";
 import type { Database } from "../../db/client";
 import { catalogProducts } from "../../db/schema/referenceData";
 import type { CatalogProduct, CategoryStat, ProductDetail } from "../../schemas/catalog";
 import { buildWeightHistogram } from "./histogram";
-
-/** The median of fewer products says little about their type. */
-const MIN_TYPE_PRODUCT_COUNT = 5;
 
 const { category, productType, weightGrams } = catalogProducts;
 

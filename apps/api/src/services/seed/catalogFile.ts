@@ -1,4 +1,4 @@
-import { CATEGORIES, MAX_NAME_LENGTH, RANGES } from "@tareline/core";
+import { CATEGORIES, CENTS_PER_UNIT, MAX_NAME_LENGTH, RANGES } from "@tareline/core";
 import { z } from "zod";
 import { productSpecsSchema, productTypeSchema } from "../../schemas/catalog";
 import { textSchema } from "../../schemas/common";
@@ -6,7 +6,6 @@ import { buildListCellSchema, buildRangeCellSchema, type CsvTable } from "./csvT
 import { buildSourceIdSchema } from "./sourceFile";
 import { getProductKey, type SeedProduct } from "./tableRows";
 
-const CENTS_PER_UNIT = 100;
 const PRICE_RANGE = { min: 0, max: RANGES.priceCents.max / CENTS_PER_UNIT };
 
 const jsonCellSchema = z.string().transform((cell, context): unknown => {
