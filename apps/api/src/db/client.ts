@@ -15,8 +15,12 @@ export function openDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  // Without a listener, the loss of an idle connection would terminate the process.
-  pool.on("error", (error) => logger.warn({ err: error }, "Idle database connection failed"));
+  // An error event without a listener terminates the process. A lost connection emits one on its
+  // client, and the pool emits it again if that client was idle.
+  pool.on("connect", (client) => {
+    client.on("error", (error) => logger.warn({ err: error }, "Database connection failed"));
+  });
+  pool.on("error", () => undefined);
   return drizzle(pool);
 }
 
