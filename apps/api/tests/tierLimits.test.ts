@@ -54,6 +54,15 @@ describe("a free account", () => {
     expect(rejectedRecords).toMatchObject([{ id: deletedTrip.id, reason: "limit_reached" }]);
   });
 
+  it("gains no allowance from a rejected deletion", async ({ client }) => {
+    const { trip, packs } = await pushTripWithPacks(client, 3);
+    const orphanTombstone = buildTombstone({ ...packs[0], tripId: buildTrip().id });
+
+    const { records } = await client.pushRecords(orphanTombstone, buildPack(trip));
+
+    expect(records).toEqual([]);
+  });
+
   it("can edit the extra packs that remain after a downgrade", async ({ db, client }) => {
     await saveSubscription(db, client.user.id, new Date(Date.now() + 60_000));
     const { packs } = await pushTripWithPacks(client, 5);

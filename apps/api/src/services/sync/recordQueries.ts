@@ -19,6 +19,10 @@ export async function readRecords(
   return rows.map((row) => toSyncRecord(type, row));
 }
 
+export function hasMissingParent(record: SyncRecord, existingKeys: ReadonlySet<string>): boolean {
+  return getParentReferences(record).some((parent) => !existingKeys.has(getRecordKey(parent)));
+}
+
 /** Returns the members of `records` that refer to a parent which the user does not have. */
 export async function findOrphanRecords(
   context: WriteContext,
@@ -31,11 +35,7 @@ export async function findOrphanRecords(
     for (const parent of await readRecords(context, type, ids))
       storedKeys.add(getRecordKey(parent));
   }
-  return new Set(
-    records.filter((record) =>
-      getParentReferences(record).some((parent) => !storedKeys.has(getRecordKey(parent))),
-    ),
-  );
+  return new Set(records.filter((record) => hasMissingParent(record, storedKeys)));
 }
 
 /** Writes each of `records` that is later than its stored row. A tie keeps the row, so retries are idempotent. */

@@ -7,7 +7,7 @@ import {
 } from "@tareline/core";
 import type { SyncRecord } from "../../schemas/records";
 import { getEntitlement } from "../entitlements";
-import { readRecords } from "./recordQueries";
+import { hasMissingParent, readRecords } from "./recordQueries";
 import type { WriteContext } from "./writeTransaction";
 
 /** Types that affect a limit, parents first. Restoring a trip makes its packs visible again. */
@@ -30,9 +30,11 @@ export async function findOverLimitRecords(
       recordsByKey.set(getRecordKey(record), record);
   }
 
-  const deletionsFirst = writes.toSorted(
-    (left, right) => Number(right.deleted) - Number(left.deleted),
-  );
+  // A write with a missing parent is rejected, so it must not lower the count.
+  const existingKeys = new Set([...recordsByKey.keys(), ...writes.map(getRecordKey)]);
+  const deletionsFirst = writes
+    .filter((record) => !hasMissingParent(record, existingKeys))
+    .sort((left, right) => Number(right.deleted) - Number(left.deleted));
   for (const record of deletionsFirst) {
     const key = getRecordKey(record);
     const storedRecord = recordsByKey.get(key);
