@@ -1,5 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT } from "jose";
+import {
+  createLocalJWKSet,
+  createRemoteJWKSet,
+  customFetch,
+  exportJWK,
+  generateKeyPair,
+  SignJWT,
+} from "jose";
 import request from "supertest";
 import { describe, expect } from "vitest";
 import { createApp } from "../src/app";
@@ -9,14 +16,14 @@ import { generateEmail, it } from "./support/fixtures";
 import { buildTestDependencies } from "./support/testDependencies";
 
 const providerKeys = await generateKeyPair("RS256");
+const providerOptions = { issuers: ["https://issuer.test"], clientIds: ["app.tareline"] };
 const verifier = createOpenIdVerifier({
-  issuers: ["https://issuer.test"],
-  clientIds: ["app.tareline"],
+  ...providerOptions,
   keySet: createLocalJWKSet({ keys: [await exportJWK(providerKeys.publicKey)] }),
 });
 
-async function signInWithClaims(db, claims, privateKey = providerKeys.privateKey) {
-  const idToken = await new SignJWT({
+function signIdToken(claims, privateKey = providerKeys.privateKey) {
+  return new SignJWT({
     iss: "https://issuer.test",
     aud: "app.tareline",
     sub: randomUUID(),
@@ -26,6 +33,10 @@ async function signInWithClaims(db, claims, privateKey = providerKeys.privateKey
   })
     .setProtectedHeader({ alg: "RS256" })
     .sign(privateKey);
+}
+
+async function signInWithClaims(db, claims, privateKey) {
+  const idToken = await signIdToken(claims, privateKey);
   const app = createApp(
     buildTestDependencies(db, { identityVerifiers: new Map([["apple", verifier]]) }),
   );
@@ -96,6 +107,17 @@ describe("POST /auth/social", () => {
       .send({ provider: "google", idToken: "token", nonce: "nonce" });
 
     expect(response.body.error.message).toBe('provider "google" is not configured');
+  });
+});
+
+describe("createOpenIdVerifier", () => {
+  it("throws when the provider's key set is unavailable", async () => {
+    const keySet = createRemoteJWKSet(new URL("https://issuer.test/keys"), {
+      [customFetch]: async () => new Response(null, { status: 503 }),
+    });
+    const { verifyIdToken } = createOpenIdVerifier({ ...providerOptions, keySet });
+
+    await expect(verifyIdToken(await signIdToken(), "nonce-1")).rejects.toThrow("Expected 200 OK");
   });
 });
 

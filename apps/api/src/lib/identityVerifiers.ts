@@ -15,6 +15,13 @@ export interface IdentityVerifier {
 /** Verifiers by provider id. */
 export type IdentityVerifiers = ReadonlyMap<string, IdentityVerifier>;
 
+/** jose's codes for a failure to load a key set, which is an outage and not an invalid token. */
+const KEY_SET_ERROR_CODES = new Set([
+  errors.JOSEError.code,
+  errors.JWKSInvalid.code,
+  errors.JWKSTimeout.code,
+]);
+
 interface OpenIdOptions {
   issuers: string[];
   clientIds: string[];
@@ -42,8 +49,7 @@ export function createOpenIdVerifier({
         if (!payload.sub || payload.nonce !== computeSha256(nonce)) return null;
         return { subject: payload.sub, verifiedEmail: getVerifiedEmail(payload) };
       } catch (error) {
-        if (error instanceof errors.JOSEError && !(error instanceof errors.JWKSTimeout))
-          return null;
+        if (error instanceof errors.JOSEError && !KEY_SET_ERROR_CODES.has(error.code)) return null;
         throw error;
       }
     },
