@@ -2,6 +2,7 @@ import { buildGearItem } from "@tareline/core/test";
 import { installMemoryApi, SESSION, throwErrorResponse } from "@test/memoryApi";
 import { createTestServices } from "@test/testServices";
 import { selectGearItems } from "@/gear/gearSelectors";
+import { loadLocalCopy } from "@/store/persistence/loadLocalCopy";
 import { saveRecords } from "@/store/recordActions";
 import { createAuthManager } from "./authManager";
 
@@ -33,6 +34,14 @@ async function signIn(authManager, session) {
 async function expireSession({ memoryApi, account }) {
   memoryApi.routes["POST /sync"] = () => throwErrorResponse("unauthorized");
   await account.syncEngine.syncRecords();
+}
+
+/** Adds an item while storage writes fail. Returns the spy that makes them fail. */
+function addUnstoredItem({ services, account }) {
+  const multiSet = jest.spyOn(services.keyValueStorage, "multiSet");
+  multiSet.mockRejectedValue(new Error("Disk full"));
+  account.store.dispatch(saveRecords([buildGearItem({ product: "Unstored" })]));
+  return multiSet;
 }
 
 function listProducts(account) {
@@ -74,6 +83,18 @@ describe("after a refused token", () => {
       { product: "Synced" },
       { product: "Unsynced" },
     ]);
+  });
+
+  it("the same user's sign-in recovers an edit whose storage write failed", async () => {
+    const context = await setUpAccount();
+    const multiSet = addUnstoredItem(context);
+    await expireSession(context);
+    await context.account.persistor.flushChanges();
+    multiSet.mockRestore();
+
+    const account = await signIn(context.authManager, SESSION);
+
+    expect(listProducts(account)).toContain("Unstored");
   });
 
   it("another user sees none of the first user's records", async () => {
@@ -133,9 +154,62 @@ describe("signOut", () => {
 
     expect(listProducts(await signIn(authManager, SESSION))).toEqual(["Unsynced"]);
   });
+
+  it("keeps an edit whose storage write failed", async () => {
+    const context = await setUpAccount();
+    const multiSet = addUnstoredItem(context);
+
+    await context.authManager.signOut(context.account);
+    multiSet.mockRestore();
+
+    expect(listProducts(await signIn(context.authManager, SESSION))).toContain("Unstored");
+  });
+
+  it("revokes a token that cannot be removed from the device", async () => {
+    const { memoryApi, services, authManager, account } = await setUpAccount();
+    memoryApi.routes["DELETE /auth/session"] = jest.fn();
+    jest.spyOn(services.tokenStorage, "removeValue").mockRejectedValue(new Error("Locked"));
+
+    await authManager.signOut(account);
+
+    expect(memoryApi.routes["DELETE /auth/session"]).toHaveBeenCalledTimes(1);
+  });
+
+  it("of an earlier session leaves the records of the current one stored", async () => {
+    const context = await setUpAccount();
+    await expireSession(context);
+    installMemoryApi();
+    const account = await signIn(context.authManager, SESSION);
+    await account.syncEngine.syncRecords();
+    await account.persistor.flushChanges();
+
+    await context.authManager.signOut(context.account);
+
+    const { records } = await loadLocalCopy(context.services.keyValueStorage, SESSION.user.id);
+    expect(records.gearItem.size).toBe(2);
+  });
 });
 
 describe("deleteAccount", () => {
+  it("reports no expired session when a concurrent sync is refused first", async () => {
+    const context = await setUpAccount();
+    context.memoryApi.routes["DELETE /account"] = () => expireSession(context);
+
+    await context.authManager.deleteAccount(context.account);
+
+    expect(context.authManager.getState().hasSessionExpired).toBe(false);
+  });
+
+  it("discards an edit whose storage write failed", async () => {
+    const context = await setUpAccount();
+    const multiSet = addUnstoredItem(context);
+
+    await context.authManager.deleteAccount(context.account);
+    multiSet.mockRestore();
+
+    expect(listProducts(await signIn(context.authManager, SESSION))).toEqual([]);
+  });
+
   it("removes the local copy", async () => {
     const { services, authManager, account } = await setUpAccount();
 

@@ -39,6 +39,8 @@ export function createAuthManager(
   const listeners = new Set<() => void>();
   let state: AuthState = { status: "loading" };
   let lastTransition = Promise.resolve();
+  /** A closed account whose last storage write failed. The next sign-in repeats that write. */
+  let unsavedAccount: Account | null = null;
 
   function setState(nextState: AuthState): void {
     state = nextState;
@@ -67,7 +69,13 @@ export function createAuthManager(
     if (state.status !== "signedIn" || state.account !== account) return;
     setState({ status: "signedOut", ...cause });
     await account.persistor.stopPersisting();
-    await tokenStorage.removeValue();
+    if (account.store.getState().syncStatus.hasStorageFailed) unsavedAccount = account;
+    // A failure must not prevent the caller from revoking the token and removing the records.
+    await tokenStorage.removeValue().catch(crashReporter.reportError);
+  }
+
+  function isUserSignedIn(userId: string): boolean {
+    return state.status === "signedIn" && state.account.user.id === userId;
   }
 
   return {
@@ -90,7 +98,9 @@ export function createAuthManager(
     signIn: (session) =>
       enqueueTransition(async () => {
         if (state.status === "signedIn") return;
+        await unsavedAccount?.persistor.flushChanges();
         await prepareStorageForSignIn(keyValueStorage, session.user.id);
+        unsavedAccount = null;
         await tokenStorage.writeValue(JSON.stringify(session));
         await openSession(session);
       }),
@@ -100,6 +110,8 @@ export function createAuthManager(
         await closeSession(account, { hasSessionExpired: false });
         // Offline, revocation fails. The token then exists nowhere, and expires on the server.
         revokeSession(account.api).catch(() => undefined);
+        // During the sync that precedes a sign-out, a 401 and a new sign-in can replace `account`.
+        if (isUserSignedIn(account.user.id)) return;
         await removeSyncedData(keyValueStorage, account.user.id);
       }),
 
@@ -107,6 +119,9 @@ export function createAuthManager(
       await deleteAccount(account.api);
       await enqueueTransition(async () => {
         await closeSession(account, { hasSessionExpired: false });
+        // The 401 of a concurrent request can arrive first, and close the session as expired.
+        if (state.status === "signedOut") setState({ ...state, hasSessionExpired: false });
+        if (unsavedAccount === account) unsavedAccount = null;
         await removeUserData(keyValueStorage, account.user.id);
       });
     },
