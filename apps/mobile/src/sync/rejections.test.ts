@@ -37,6 +37,32 @@ describe("discardRejectedRecord", () => {
     expect(store.getState().localCopy.queue).toEqual({});
   });
 
+  it("also discards a line that was added to an over-limit pack offline", async () => {
+    const { store } = await openAccountWithRejections([pack]);
+    store.dispatch(saveRecords([packItem]));
+
+    store.dispatch(discardRejectedRecord(pack));
+
+    expect(store.getState().localCopy.queue).toEqual({});
+  });
+
+  it("keeps an unsent line of an item whose edit was invalid", async () => {
+    const { store } = await openAccountWithRejections([{ ...item, product: "Tarp" }]);
+    store.dispatch(saveRecords([pack, packItem]));
+
+    store.dispatch(discardRejectedRecord(item));
+
+    expect(getLocalRecord(store, packItem)).toBeDefined();
+  });
+
+  it("keeps a record that is no longer rejected", async () => {
+    const { store } = await openTestAccount([item]);
+
+    store.dispatch(discardRejectedRecord(item));
+
+    expect(getLocalRecord(store, item)).toEqual(item);
+  });
+
   it("restores the server's version with the next sync", async () => {
     const { store, syncEngine } = await openAccountWithRejections([{ ...item, product: "Tarp" }]);
 

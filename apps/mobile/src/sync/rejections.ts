@@ -26,29 +26,33 @@ const selectAllRejections = createSelector(
 /** Selects the rejections that need the user. A child of a rejected parent is resolved with it. */
 export const selectRejections = createSelector([selectAllRejections], (rejections): Rejection[] => {
   const rejectedKeys = new Set(rejections.map(({ record }) => getRecordKey(record)));
-  return rejections.filter((rejection) => !isBlockedByParent(rejection, rejectedKeys));
+  return rejections.filter(
+    ({ record, reason }) => reason !== "missing_parent" || !hasParentIn(record, rejectedKeys),
+  );
 });
 
-function isBlockedByParent(
-  { record, reason }: Rejection,
-  parentKeys: ReadonlySet<string>,
-): boolean {
-  return (
-    reason === "missing_parent" &&
-    getParentReferences(record).some((parent) => parentKeys.has(getRecordKey(parent)))
-  );
+function hasParentIn(record: SyncRecord, parentKeys: ReadonlySet<string>): boolean {
+  return getParentReferences(record).some((parent) => parentKeys.has(getRecordKey(parent)));
 }
 
 /** Removes a rejected record and the records that it blocks. The next pull restores the server's versions. */
 export function discardRejectedRecord(reference: RecordReference): AppThunk {
   return (dispatch, getState) => {
+    const { queue, records } = getState().localCopy;
+    const reason = queue[getRecordKey(reference)]?.rejectionReason;
+    // The server can accept the record while the confirmation is open.
+    if (!reason) return;
+
+    // An invalid record can have a valid version on the server, which its unsent children can use.
+    const candidateEntries = Object.values(queue).filter(
+      (entry) => reason !== "invalid" || entry.rejectionReason === "missing_parent",
+    );
     const discardedReferences = [reference];
     for (const type of RECORD_TYPES) {
       const discardedKeys = new Set(discardedReferences.map(getRecordKey));
-      for (const rejection of selectAllRejections(getState())) {
-        if (rejection.record.type === type && isBlockedByParent(rejection, discardedKeys)) {
-          discardedReferences.push(rejection.record);
-        }
+      for (const { id } of candidateEntries.filter((entry) => entry.type === type)) {
+        const record = records[type].get(id);
+        if (record && hasParentIn(record, discardedKeys)) discardedReferences.push(record);
       }
     }
     dispatch(recordsDiscarded(discardedReferences));
