@@ -66,7 +66,6 @@ export const localCopySlice = createSlice({
       for (const record of page.records) mergeServerRecord(state, record);
 
       const { checkpoint } = state;
-      checkpoint.serverClockOffsetMs = Date.parse(page.serverTime) - timeMs;
       const wasCursorReset = checkpoint.cursor !== since;
       if (wasCursorReset) return;
       checkpoint.cursor = page.cursor;
@@ -75,11 +74,21 @@ export const localCopySlice = createSlice({
       checkpoint.lastSyncTimeMs = timeMs;
     },
 
+    clockOffsetMeasured(state, { payload: offsetMs }: PayloadAction<number>) {
+      state.checkpoint.serverClockOffsetMs = offsetMs;
+    },
+
     entitlementChecked(state, { payload: entitlement }: PayloadAction<Entitlement>) {
       state.entitlement = entitlement;
     },
   },
 });
 
-export const { recordsEdited, recordsDiscarded, batchPushed, pagePulled, entitlementChecked } =
-  localCopySlice.actions;
+export const {
+  recordsEdited,
+  recordsDiscarded,
+  batchPushed,
+  pagePulled,
+  clockOffsetMeasured,
+  entitlementChecked,
+} = localCopySlice.actions;

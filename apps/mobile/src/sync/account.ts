@@ -30,11 +30,7 @@ export async function openAccount(
     generateId,
   });
   const api = createApiClient(apiUrl, { token, onUnauthorized });
-  return {
-    user,
-    api,
-    store,
-    persistor: persistStore(store, keyValueStorage, user.id),
-    syncEngine: createSyncEngine({ store, api, crashReporter, getTimeMs }),
-  };
+  const persistor = persistStore(store, keyValueStorage, user.id);
+  const syncEngine = createSyncEngine({ store, api, persistor, crashReporter, getTimeMs });
+  return { user, api, store, persistor, syncEngine };
 }

@@ -15,6 +15,8 @@ async function openAccountWithRejection() {
   return { ...account, handlePush };
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe("syncRecords", () => {
   it("pushes in batches of 500, parents first", async () => {
     const { store, syncEngine, memoryApi } = await openTestAccount();
@@ -39,6 +41,32 @@ describe("syncRecords", () => {
     await syncEngine.syncRecords();
 
     expect(getLocalRecord(store, item).product).toBe("Tarp");
+  });
+
+  it("repeats a failed storage write, also offline", async () => {
+    const { store, syncEngine, memoryApi, services } = await openTestAccount();
+    memoryApi.isReachable = false;
+    jest.spyOn(services.keyValueStorage, "multiSet").mockRejectedValueOnce(new Error("Disk full"));
+    store.dispatch(saveRecords([item]));
+
+    await syncEngine.syncRecords();
+
+    expect(store.getState().syncStatus.hasStorageFailed).toBe(false);
+  });
+
+  it("takes no clock offset from a response that a suspension delayed", async () => {
+    jest.useFakeTimers({ now: 0 });
+    const { store, syncEngine, memoryApi } = await openTestAccount();
+    const handlePull = memoryApi.routes["GET /sync"];
+    memoryApi.routes["GET /sync"] = (request) => {
+      const page = handlePull(request);
+      jest.setSystemTime(3_600_000);
+      return page;
+    };
+
+    await syncEngine.syncRecords();
+
+    expect(store.getState().localCopy.checkpoint.serverClockOffsetMs).toBe(0);
   });
 
   it("shares one sync among simultaneous callers", async () => {

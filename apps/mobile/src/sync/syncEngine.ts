@@ -4,7 +4,8 @@ import type { SyncRecord } from "@/api/schema.generated";
 import { pullRecords, pushRecords } from "@/api/syncApi";
 import type { CrashReporter } from "@/services/types";
 import type { LocalCopy } from "@/store/localCopy";
-import { batchPushed, pagePulled } from "@/store/localCopySlice";
+import { batchPushed, clockOffsetMeasured, pagePulled } from "@/store/localCopySlice";
+import type { StorePersistor } from "@/store/persistence/persistStore";
 import type { AppStore } from "@/store/store";
 import { connectivityChanged } from "@/store/syncStatusSlice";
 
@@ -19,9 +20,13 @@ export interface SyncEngine {
 interface SyncEngineDependencies {
   store: AppStore;
   api: ApiClient;
+  persistor: StorePersistor;
   crashReporter: CrashReporter;
   getTimeMs(): number;
 }
+
+/** After a longer round trip, as when the app is suspended during it, `serverTime` is stale. */
+const MAX_CLOCK_ROUND_TRIP_MS = 15_000;
 
 /** Returns the dirty records in push order: parents first, and within a type deletions first. */
 function listQueuedRecords({ queue, records }: LocalCopy, includesRejected: boolean): SyncRecord[] {
@@ -38,6 +43,7 @@ function listQueuedRecords({ queue, records }: LocalCopy, includesRejected: bool
 export function createSyncEngine({
   store,
   api,
+  persistor,
   crashReporter,
   getTimeMs,
 }: SyncEngineDependencies): SyncEngine {
@@ -60,14 +66,21 @@ export function createSyncEngine({
     let hasMore = true;
     while (hasMore) {
       const since = store.getState().localCopy.checkpoint.cursor;
+      const requestTimeMs = getTimeMs();
       const page = await pullRecords(api, since);
-      store.dispatch(pagePulled({ since, page, timeMs: getTimeMs() }));
+      const responseTimeMs = getTimeMs();
+      if (responseTimeMs - requestTimeMs <= MAX_CLOCK_ROUND_TRIP_MS) {
+        store.dispatch(clockOffsetMeasured(Date.parse(page.serverTime) - responseTimeMs));
+      }
+      store.dispatch(pagePulled({ since, page, timeMs: responseTimeMs }));
       hasMore = page.hasMore;
     }
   }
 
   async function runSync(): Promise<boolean> {
     pendingSync = null;
+    // Repeats a failed storage write, which offline would otherwise wait for the next edit.
+    persistor.flushChanges();
     try {
       await pushQueue();
       await pullChanges();
