@@ -22,8 +22,9 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     "select from pg_database where datname = $1",
     [databaseName],
   );
-  if (rowCount === 0)
+  if (rowCount === 0) {
     await runAdminQuery(databaseUrl, `create database ${escapeIdentifier(databaseName)}`);
+  }
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -45,8 +45,9 @@ export async function seedDemoAccount(db: Database): Promise<void> {
   if (existingRecords.length > 0) return;
 
   const { rejectedRecords } = await pushRecords(db, user.id, await buildDemoRecords(db, user.id));
-  if (rejectedRecords.length > 0)
+  if (rejectedRecords.length > 0) {
     throw new Error(`pushRecords rejected demo records: ${JSON.stringify(rejectedRecords)}`);
+  }
 }
 
 async function buildDemoRecords(db: Database, userId: string): Promise<SyncRecord[]> {

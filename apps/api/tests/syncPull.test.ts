@@ -59,8 +59,9 @@ describe("GET /sync", () => {
     let isWriting = true;
 
     async function pushBatches(writer) {
-      for (let index = 0; index < 25; index++)
+      for (let index = 0; index < 25; index++) {
         await writer.pushRecords(buildGearItem(), buildTrip());
+      }
     }
     async function pullPage() {
       const page = await client.pullRecords(cursor);

@@ -5,8 +5,9 @@ import { authenticateSession } from "../services/sessions";
 
 export function getBearerToken(request: Request): string {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  if (!token)
+  if (!token) {
     throw new HttpError(401, "unauthorized", "The Authorization header has no bearer token");
+  }
   return token;
 }
 

@@ -15,8 +15,9 @@ function toHttpError(error: unknown): HttpError {
     return new HttpError(400, "invalid_request", message);
   }
   const status = clientErrorSchema.safeParse(error).data?.status;
-  if (status)
+  if (status) {
     return new HttpError(status, "invalid_request", STATUS_CODES[status] ?? "Bad Request");
+  }
   return new HttpError(500, "internal_error", "Internal server error");
 }
 

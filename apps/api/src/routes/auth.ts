@@ -24,8 +24,9 @@ export function createAuthRouter({ config, db, mailer, identityVerifiers }: Depe
     const { email, code } = verifyRequestSchema.parse(request.body);
     await enforceRateLimit(db, config.rateLimits, "signInAttemptsPerIp", request.ip ?? "");
     const isCodeValid = await consumeSignInCode(db, email, code);
-    if (!isCodeValid)
+    if (!isCodeValid) {
       throw new HttpError(401, "invalid_code", "code is incorrect, expired or used");
+    }
     response.json(await createSession(db, await ensureUserByEmail(db, email)));
   });
 
@@ -33,8 +34,9 @@ export function createAuthRouter({ config, db, mailer, identityVerifiers }: Depe
     const { provider, idToken, nonce } = socialRequestSchema.parse(request.body);
     await enforceRateLimit(db, config.rateLimits, "signInAttemptsPerIp", request.ip ?? "");
     const verifier = identityVerifiers.get(provider);
-    if (!verifier)
+    if (!verifier) {
       throw new HttpError(400, "invalid_request", `provider "${provider}" is not configured`);
+    }
     const identity = await verifier.verifyIdToken(idToken, nonce);
     if (!identity) throw new HttpError(401, "invalid_identity", "idToken or nonce is invalid");
     response.json(await createSession(db, await ensureUserByIdentity(db, provider, identity)));

@@ -13,8 +13,9 @@ export function createEntitlementRouter({ db, purchaseVerifier }: Dependencies):
   });
 
   router.post("/entitlement/receipts", json(), async (request, response) => {
-    if (!purchaseVerifier)
+    if (!purchaseVerifier) {
       throw new HttpError(403, "purchases_unavailable", "No purchase verifier is configured");
+    }
     const { receipt } = receiptRequestSchema.parse(request.body);
     const userId = getUserId(response);
     const purchase = await purchaseVerifier.verifyReceipt(receipt, userId);

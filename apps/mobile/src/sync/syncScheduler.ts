@@ -33,8 +33,9 @@ export function startSyncScheduler(
     const hasSucceeded = await syncEngine.syncRecords();
     const backoffMs = Math.min(INITIAL_BACKOFF_MS * 2 ** failureCount, MAX_BACKOFF_MS);
     failureCount = hasSucceeded ? 0 : failureCount + 1;
-    if (!isStopped && timer === undefined)
+    if (!isStopped && timer === undefined) {
       scheduleSync(hasSucceeded ? POLL_INTERVAL_MS : backoffMs);
+    }
   }
 
   const unsubscribeFromStore = store.subscribe(() => {

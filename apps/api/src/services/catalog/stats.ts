@@ -51,8 +51,9 @@ export async function getProductStats(
       .from(catalogProducts)
       .where(and(isInCategory, eq(productType, product.productType))),
   ]);
-  if (!categoryRow || !typeStat)
+  if (!categoryRow || !typeStat) {
     throw new Error("An aggregate of catalog_products returned no row");
+  }
 
   return {
     categoryStat: categoryRow.stat,

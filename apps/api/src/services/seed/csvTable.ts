@@ -45,8 +45,9 @@ export function parseCsvTable<Row>(table: CsvTable<Row>, text: string): Row[] {
     data,
     errors: [syntaxError],
   } = Papa.parse<string[]>(text, { delimiter: ",", transform: (cell) => cell.trim() });
-  if (syntaxError)
+  if (syntaxError) {
     throw new DataFileError(formatError((syntaxError.row ?? 0) + 1, syntaxError.message));
+  }
   const [columnNames, ...records] = data;
   if (!columnNames?.some(Boolean)) throw new DataFileError(formatError(1, "The header is missing"));
 
@@ -69,16 +70,19 @@ export function parseCsvTable<Row>(table: CsvTable<Row>, text: string): Row[] {
       ),
     );
     if (!result.success) {
-      for (const { path, message } of result.error.issues)
+      for (const { path, message } of result.error.issues) {
         errors.push(formatError(rowNumber, `${path.join(".")}: ${message}`));
+      }
       continue;
     }
 
     for (const key of new Set(table.getUniqueKeys(result.data))) {
       const firstRowNumber = rowNumberByKey.get(key);
-      if (firstRowNumber)
+      if (firstRowNumber) {
         errors.push(formatError(rowNumber, `"${key}" duplicates row ${firstRowNumber}`));
-      else rowNumberByKey.set(key, rowNumber);
+      } else {
+        rowNumberByKey.set(key, rowNumber);
+      }
     }
     rows.push(result.data);
   }

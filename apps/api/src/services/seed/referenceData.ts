@@ -36,8 +36,9 @@ export async function readReferenceData(
 /** Replaces the rows of each table that `data` has, in one transaction. */
 export async function seedReferenceData(db: Database, data: Partial<ReferenceData>): Promise<void> {
   await db.transaction(async (transaction) => {
-    if (data.products)
+    if (data.products) {
       await replaceRows(transaction, catalogProducts, data.products.map(buildProductRow));
+    }
     if (data.trails) await replaceRows(transaction, trails, data.trails.map(buildTrailRow));
   });
   // Removes the replaced rows from the indexes and updates the planner's statistics.

@@ -27,11 +27,13 @@ export function pushRecords(
       const orphanRecords = await findOrphanRecords(context, records);
       const acceptedRecords: SyncRecord[] = [];
       for (const record of records) {
-        if (orphanRecords.has(record))
+        if (orphanRecords.has(record)) {
           rejectedRecords.push(buildRejection(record, "missing_parent"));
-        else if (overLimitRecords.has(record))
+        } else if (overLimitRecords.has(record)) {
           rejectedRecords.push(buildRejection(record, "limit_reached"));
-        else acceptedRecords.push(record);
+        } else {
+          acceptedRecords.push(record);
+        }
       }
       if (acceptedRecords.length === 0) continue;
 

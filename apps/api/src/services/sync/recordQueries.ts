@@ -32,8 +32,9 @@ export async function findOrphanRecords(
   const storedKeys = new Set<string>();
   for (const type of new Set(references.map((reference) => reference.type))) {
     const ids = references.filter((reference) => reference.type === type).map(({ id }) => id);
-    for (const parent of await readRecords(context, type, ids))
+    for (const parent of await readRecords(context, type, ids)) {
       storedKeys.add(getRecordKey(parent));
+    }
   }
   return new Set(records.filter((record) => hasMissingParent(record, storedKeys)));
 }

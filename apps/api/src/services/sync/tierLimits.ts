@@ -26,8 +26,9 @@ export async function findOverLimitRecords(
 
   const recordsByKey = new Map<string, SyncRecord>();
   for (const type of COUNTED_TYPES) {
-    for (const record of await readRecords(context, type))
+    for (const record of await readRecords(context, type)) {
       recordsByKey.set(getRecordKey(record), record);
+    }
   }
 
   // A write with a missing parent is rejected, so it must not lower the count.

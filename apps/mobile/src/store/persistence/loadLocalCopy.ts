@@ -43,8 +43,9 @@ export async function loadLocalCopy(storage: KeyValueStorage, userId: string): P
 
   for (const { record, isDirty, rejectionReason } of entries) {
     setRecord(localCopy.records, record);
-    if (isDirty)
+    if (isDirty) {
       localCopy.queue[getRecordKey(record)] = { type: record.type, id: record.id, rejectionReason };
+    }
   }
 
   if (unreadableKeys.length > 0) {
@@ -62,6 +63,7 @@ async function ensureFormatVersion(storage: KeyValueStorage): Promise<void> {
       `Stored format version ${storedVersion} is newer than the supported ${FORMAT_VERSION}`,
     );
   }
-  if (storedVersion !== FORMAT_VERSION)
+  if (storedVersion !== FORMAT_VERSION) {
     await storage.setItem(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
+  }
 }
