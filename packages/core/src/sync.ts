@@ -46,6 +46,19 @@ export function getParentReferences(record: ParentFields): RecordReference[] {
   }
 }
 
+type VisibilityFields = ParentFields & { deleted: boolean };
+
+/** A record is visible while neither it nor any ancestor is deleted or missing. */
+export function isRecordVisible(
+  record: VisibilityFields | undefined,
+  findRecord: (reference: RecordReference) => VisibilityFields | undefined,
+): boolean {
+  return (
+    record?.deleted === false &&
+    getParentReferences(record).every((parent) => isRecordVisible(findRecord(parent), findRecord))
+  );
+}
+
 /** Returns a key that is unique among one user's records of all types. */
 export function getRecordKey(reference: { type: string; id: string }): string {
   return `${reference.type}:${reference.id}`;

@@ -37,6 +37,9 @@ export const timestampSchema = z.iso
 /** A UUID in the lowercase form that PostgreSQL returns. */
 export const idSchema = z.uuid().toLowerCase();
 
+/** An ISO 4217 code. */
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/);
+
 export function describeJsonBody(schema: z.ZodType): ZodRequestBody {
   return { required: true, content: { "application/json": { schema } } };
 }

@@ -14,7 +14,7 @@ import {
   UNIT_SYSTEMS,
 } from "@tareline/core";
 import { z } from "zod";
-import { dateSchema, idSchema, textSchema, timestampSchema } from "./common";
+import { currencySchema, dateSchema, idSchema, textSchema, timestampSchema } from "./common";
 
 function buildRangeSchema(range: NumberRange): z.ZodNumber {
   return z.number().min(range.min).max(range.max);
@@ -51,10 +51,7 @@ const gearItemSchema = baseRecordSchema
     product: nameSchema,
     weightGrams: buildRangeSchema(RANGES.weightGrams),
     priceCents: buildRangeSchema(RANGES.priceCents).int().nullable(),
-    currency: z
-      .string()
-      .regex(/^[A-Z]{3}$/)
-      .nullable(),
+    currency: currencySchema.nullable(),
     category: z.enum(CATEGORIES),
     isWishlist: z.boolean(),
     isConsumableDefault: z.boolean(),

@@ -1,16 +1,10 @@
-import { getParentReferences, type RecordType } from "@tareline/core";
+import { isRecordVisible, type RecordType } from "@tareline/core";
 import type { SyncRecord } from "@/api/schema.generated";
 import type { RecordOf, RecordTables } from "./records";
 import type { RootState } from "./store";
 
-/** A record is visible while neither it nor any ancestor is deleted or missing. */
 export function isVisible(tables: RecordTables, record: SyncRecord | undefined): boolean {
-  return (
-    record?.deleted === false &&
-    getParentReferences(record).every((parent) =>
-      isVisible(tables, tables[parent.type].get(parent.id)),
-    )
-  );
+  return isRecordVisible(record, ({ type, id }) => tables[type].get(id));
 }
 
 export function selectVisibleRecord<Type extends RecordType>(

@@ -1,7 +1,7 @@
 import { CATEGORIES, CENTS_PER_UNIT, MAX_NAME_LENGTH, RANGES } from "@tareline/core";
 import { z } from "zod";
 import { productSpecsSchema, productTypeSchema } from "../../schemas/catalog";
-import { textSchema } from "../../schemas/common";
+import { currencySchema, textSchema } from "../../schemas/common";
 import { buildListCellSchema, buildRangeCellSchema, type CsvTable } from "./csvTable";
 import { buildSourceIdSchema } from "./sourceFile";
 import { getProductKey, type SeedProduct } from "./tableRows";
@@ -26,10 +26,7 @@ export function buildCatalogTable(sourceIds: readonly string[]): CsvTable<SeedPr
       product_type: productTypeSchema,
       weight_g: buildRangeCellSchema(RANGES.weightGrams),
       price: buildRangeCellSchema(PRICE_RANGE).nullable(),
-      currency: z
-        .string()
-        .regex(/^[A-Z]{3}$/)
-        .nullable(),
+      currency: currencySchema.nullable(),
       specs: jsonCellSchema.pipe(productSpecsSchema).nullable(),
       verified: z.stringbool(),
       source_ids: buildListCellSchema(";", buildSourceIdSchema(sourceIds)),

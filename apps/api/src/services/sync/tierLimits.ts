@@ -1,7 +1,7 @@
 import {
   FREE_TIER_LIMITS,
-  getParentReferences,
   getRecordKey,
+  isRecordVisible,
   type LimitedRecordType,
   type RecordType,
 } from "@tareline/core";
@@ -61,11 +61,10 @@ function countVisibleRecords(
   recordsByKey: Map<string, SyncRecord>,
   type: LimitedRecordType,
 ): number {
-  const isVisible = (record: SyncRecord | undefined): boolean =>
-    record?.deleted === false &&
-    getParentReferences(record).every((parent) =>
-      isVisible(recordsByKey.get(getRecordKey(parent))),
-    );
-  return [...recordsByKey.values()].filter((record) => record.type === type && isVisible(record))
-    .length;
+  const visibleRecords = [...recordsByKey.values()].filter(
+    (record) =>
+      record.type === type &&
+      isRecordVisible(record, (parent) => recordsByKey.get(getRecordKey(parent))),
+  );
+  return visibleRecords.length;
 }
