@@ -6,6 +6,7 @@ import { addGearToPack } from "@/packs/lineActions";
 import { createPack } from "@/packs/packActions";
 import { selectPackLines, selectTripPacks } from "@/packs/packSelectors";
 import { deleteRecords, updateRecord } from "@/store/recordActions";
+import { selectVisibleRecord } from "@/store/recordSelectors";
 import { selectRejections } from "@/sync/rejections";
 import { PUSH_FAULTS, syncDevices } from "./device";
 import { it, startDevices } from "./fixtures";
@@ -80,6 +81,18 @@ it("a later edit restores a deleted pack with its lines", async ({ server }) => 
 
   expect(selectTripPacks(deviceA.getState(), trip.id)).toMatchObject([{ name: "Winter" }]);
   expect(listPackedProducts(deviceA, pack.id)).toEqual(["Tent"]);
+});
+
+it("a pack that is pulled a page before its trip becomes visible", async ({ server }) => {
+  const [deviceA, deviceB] = await startDevices(server);
+  deviceA.saveRecords(trip, pack);
+  await deviceA.syncRecords();
+  deviceA.saveRecords(...Array.from({ length: 1000 }, () => buildGearItem()), trip);
+
+  await deviceA.syncRecords();
+  await deviceB.syncRecords();
+
+  expect(selectVisibleRecord(deviceB.getState(), "pack", pack.id)).toBeDefined();
 });
 
 describe("an invalid record", () => {

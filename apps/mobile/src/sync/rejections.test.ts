@@ -63,6 +63,22 @@ describe("discardRejectedRecord", () => {
     expect(getLocalRecord(store, item)).toEqual(item);
   });
 
+  it("restores the server's version after a discard during a pull", async () => {
+    const { store, syncEngine, memoryApi } = await openAccountWithRejections([
+      { ...item, product: "Tarp" },
+    ]);
+    const handlePull = memoryApi.routes["GET /sync"];
+    jest.spyOn(memoryApi.routes, "GET /sync").mockImplementationOnce((request) => {
+      store.dispatch(discardRejectedRecord(item));
+      return handlePull(request);
+    });
+    await syncEngine.syncRecords();
+
+    await syncEngine.syncRecords();
+
+    expect(getLocalRecord(store, item)).toEqual(item);
+  });
+
   it("restores the server's version with the next sync", async () => {
     const { store, syncEngine } = await openAccountWithRejections([{ ...item, product: "Tarp" }]);
 
