@@ -9,14 +9,12 @@ import { it } from "./support/fixtures";
 import { buildTestDependencies } from "./support/testDependencies";
 
 /** Sends a request to an app whose database does not exist, and returns the response and the log. */
-async function sendFailingRequest({ databaseUrl }) {
+async function sendFailingRequest({ databaseUrl }, path = "/sync?q=private-query") {
   const logLines = [];
   const logger = createLogger({ write: (line) => logLines.push(line) });
   const db = openDatabase(replaceDatabaseName(databaseUrl, "tareline_missing"), logger);
   const app = createApp(buildTestDependencies(db, { logger }));
-  const response = await request(app)
-    .get("/sync?q=private-query")
-    .auth("private-token", { type: "bearer" });
+  const response = await request(app).get(path).auth("private-token", { type: "bearer" });
   return { response, log: logLines.join("") };
 }
 
@@ -43,6 +41,12 @@ describe("an unexpected error", () => {
     const { log } = await sendFailingRequest(database);
 
     expect(log).not.toContain(secret);
+  });
+
+  it("is logged without a share slug", async ({ database }) => {
+    const { log } = await sendFailingRequest(database, "/public/abcdefghij");
+
+    expect(log).not.toContain("abcdefghij");
   });
 });
 
