@@ -46,6 +46,25 @@ describe("findLighterAlternatives", () => {
   });
 
   it.each([
+    ["known", "Scree", { volumeL: 50 }],
+    ["inferred", "Scree 50", {}],
+  ])(
+    "prefers a product with a sufficient %s volume to a lighter one without a volume",
+    (_description, product, specs) => {
+      const products = [
+        buildCatalogProduct({ productType: "backpack", weightGrams: 400, product: "Wisp" }),
+        buildCatalogProduct({ productType: "backpack", weightGrams: 800, product, specs }),
+      ];
+
+      const suggestions = findSuggestions([buildLine(buildTextItem("Backpack 50", 1500))], {
+        products,
+      });
+
+      expect(listNames(suggestions)).toEqual([`catalog: ${product}`]);
+    },
+  );
+
+  it.each([
     ["every unit of a line", { qty: 3 }, [120]],
     ["only the units that are not worn", { qty: 3, worn: true, wornQty: 1 }, [80]],
     ["nothing of a worn line", { worn: true }, []],

@@ -3,7 +3,7 @@ import { getBaseQuantity } from "./baseLines";
 import type { ComparableGear } from "./comparableGear";
 import { returnUnknown } from "./rules/constantMatchers";
 import { RULES_BY_TYPE } from "./rules/rulesByType";
-import type { Criterion, Matcher, RuleContext } from "./rules/types";
+import type { Criterion, Matcher, MatchResult, RuleContext } from "./rules/types";
 
 const MIN_SAVED_GRAMS = 10;
 
@@ -41,14 +41,16 @@ export function createSearch(
   return { line, current, candidates, maxGrams, matchers, isConfirmable };
 }
 
-function findLightest(
+/** Returns the lightest available candidate for which every rule gives an acceptable result. */
+function findLightestCandidate(
   search: LineSearch,
   unavailableIds: ReadonlySet<string>,
-  isAcceptable: (gear: ComparableGear) => boolean,
+  isAcceptable: (result: MatchResult) => boolean,
 ): ComparableGear | null {
   for (const gear of search.candidates) {
     if (gear.record.weightGrams > search.maxGrams) break;
-    if (!unavailableIds.has(gear.record.id) && isAcceptable(gear)) return gear;
+    if (unavailableIds.has(gear.record.id)) continue;
+    if (search.matchers.every(({ matchGear }) => isAcceptable(matchGear(gear)))) return gear;
   }
   return null;
 }
@@ -59,24 +61,26 @@ export function findConfirmedMatch(
   unavailableIds: ReadonlySet<string>,
 ): ComparableGear | null {
   if (!search.isConfirmable) return null;
-  return findLightest(search, unavailableIds, (gear) =>
-    search.matchers.every(({ matchGear }) => matchGear(gear) === "match"),
-  );
+  return findLightestCandidate(search, unavailableIds, (result) => result === "match");
 }
 
-/** Returns the lightest candidate that no rule excludes. */
+/** Returns the lightest candidate that no rule excludes. An `unlikely` one is the fallback. */
 export function findPossibleMatch(
   search: LineSearch,
   unavailableIds: ReadonlySet<string>,
 ): ComparableGear | null {
-  return findLightest(search, unavailableIds, (gear) =>
-    search.matchers.every(({ matchGear }) => matchGear(gear) !== "mismatch"),
+  return (
+    findLightestCandidate(
+      search,
+      unavailableIds,
+      (result) => result === "match" || result === "unknown",
+    ) ?? findLightestCandidate(search, unavailableIds, (result) => result !== "mismatch")
   );
 }
 
 export function listUnknownCriteria(search: LineSearch, alternative: ComparableGear): Criterion[] {
   const criteria = search.matchers
-    .filter(({ matchGear }) => matchGear(alternative) === "unknown")
+    .filter(({ matchGear }) => matchGear(alternative) !== "match")
     .map(({ criterion }) => criterion);
   return [...new Set(criteria)];
 }

@@ -23,7 +23,10 @@ const NOTATIONS: Record<NumericSpec, SpecNotation[]> = {
     },
     { pattern: /[\s(/+]([-−]?\d\d?) ?[°º]? ?c\b/i },
   ],
-  rValue: [{ pattern: /\br(?:[ -]?value)?[ :=-]*(\d(?:[.,]\d)?)\b/i }],
+  rValue: [
+    { pattern: /\br(?:[ -]?value)?[ :=-]*(\d(?:[.,]\d)?)\b/i },
+    { pattern: /\s(\d(?:\.\d)?)r\b/i, isInferred: true },
+  ],
   volumeL: [
     { pattern: /[\s(](\d*[.,]?\d+) ?(?:l|lit(?:er|re)s?)\b/i },
     { pattern: /\b(\d[\d,]*) ?ml\b/i, convertValue: (value) => value / 1000 },

@@ -1,12 +1,17 @@
 import { returnMatch, returnUnknown } from "./constantMatchers";
 import { readSpec } from "./readSpec";
-import type { NumericSpec, Rule } from "./types";
+import type { MatchResult, NumericSpec, Rule, Source } from "./types";
 
 const MIN_VOLUME_RATIO = 0.9;
 const NIGHT_HIKING_LUMENS = 300;
 
 function isAtLeast(value: number, currentValue: number): boolean {
   return value >= currentValue;
+}
+
+/** The lightest catalog product without a spec is nearly always a smaller or colder one. */
+function getMissingSpecResult(source: Source): MatchResult {
+  return source === "catalog" ? "unlikely" : "unknown";
 }
 
 /** An inferred value can exclude an alternative, but never confirms one. */
@@ -19,8 +24,7 @@ function createSpecRule(spec: NumericSpec, isSufficient: typeof isAtLeast): Rule
       if (!currentReading) return returnUnknown;
       return (alternative) => {
         const reading = readSpec(alternative, spec);
-        // The lightest catalog product without the spec is nearly always a smaller or colder one.
-        if (!reading) return source === "catalog" ? "mismatch" : "unknown";
+        if (!reading) return getMissingSpecResult(source);
         if (!isSufficient(reading.value, currentReading.value)) return "mismatch";
         return reading.isInferred || currentReading.isInferred ? "unknown" : "match";
       };
@@ -54,12 +58,12 @@ export const optionalVolumeRule: Rule = {
 /** Peak output above `NIGHT_HIKING_LUMENS` lasts minutes, so an alternative need not equal it. */
 export const headlampRule: Rule = {
   criterion: "lumens",
-  createMatcher(current) {
+  createMatcher(current, { source }) {
     const currentLumens = readSpec(current, "lumens")?.value ?? NIGHT_HIKING_LUMENS;
     const minLumens = Math.min(currentLumens, NIGHT_HIKING_LUMENS);
     return (alternative) => {
       const reading = readSpec(alternative, "lumens");
-      if (!reading) return "unknown";
+      if (!reading) return getMissingSpecResult(source);
       return reading.value >= minLumens ? "match" : "mismatch";
     };
   },

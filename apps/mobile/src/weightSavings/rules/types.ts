@@ -19,7 +19,7 @@ export interface SpecReading {
   isInferred: boolean;
 }
 
-/** What a rule compares, and so what the user must check when its result is `unknown`. */
+/** What a rule compares, and so what the user must check unless its result is a `match`. */
 export type Criterion =
   | NumericSpec
   | "weightBasis"
@@ -32,7 +32,8 @@ export type Criterion =
   | "warmth"
   | "purpose";
 
-export type MatchResult = "match" | "unknown" | "mismatch";
+/** `unknown` and `unlikely` both need the user's check. An `unlikely` alternative ranks last. */
+export type MatchResult = "match" | "unknown" | "unlikely" | "mismatch";
 
 export interface RuleContext {
   source: Source;
