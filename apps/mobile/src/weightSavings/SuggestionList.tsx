@@ -8,8 +8,8 @@ import { LoadingRows } from "@/components/lists/LoadingRows";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { selectGearItems } from "@/gear/gearSelectors";
 import type { PackLine } from "@/packs/packSelectors";
+import { selectPackProfile } from "@/profiles/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
-import { selectVisibleRecord } from "@/store/recordSelectors";
 import { useManualSync } from "@/sync/useManualSync";
 import { CatalogErrorCard } from "./CatalogErrorCard";
 import { findLighterAlternatives, type Suggestion } from "./findLighterAlternatives";
@@ -42,9 +42,7 @@ export function SuggestionList({ pack, lines }: { pack: Pack; lines: PackLine[] 
   const catalogQuery = useFullCatalog();
   const products = catalogQuery.data ?? NO_PRODUCTS;
   const gearItems = useAppSelector(selectGearItems);
-  const hikerSex = useAppSelector((state) =>
-    pack.profileId ? selectVisibleRecord(state, "hikerProfile", pack.profileId)?.sex : undefined,
-  );
+  const hikerSex = useAppSelector((state) => selectPackProfile(state, pack)?.sex);
   const suggestions = useMemo(
     () => findLighterAlternatives({ lines, gearItems, products, hikerSex }),
     [lines, gearItems, products, hikerSex],

@@ -1,6 +1,6 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { CatalogProduct, GearItem } from "@/api/schema.generated";
-import { type ComparableGear, describeItem, describeProduct } from "./comparableGear";
+import { type ComparableGear, toComparableItem, toComparableProduct } from "./comparableGear";
 import type { Source } from "./rules/types";
 
 /** Gear by product type, lightest first. */
@@ -40,14 +40,14 @@ export const indexCandidates = weakMapMemoize(
     for (const item of gearItems) {
       const product = productsById.get(item.catalogId);
       if (product) unlistedProducts.delete(product);
-      const candidate = isExemptCategory(item) ? null : describeItem(item, product);
+      const candidate = isExemptCategory(item) ? null : toComparableItem(item, product);
       // A weight of 0 marks an item that has not been weighed.
       if (candidate && item.weightGrams > 0) (item.isWishlist ? wishlist : closet).push(candidate);
     }
     return {
       closet: indexByType(closet),
       wishlist: indexByType(wishlist),
-      catalog: indexByType([...unlistedProducts].map(describeProduct)),
+      catalog: indexByType([...unlistedProducts].map(toComparableProduct)),
     };
   },
 );

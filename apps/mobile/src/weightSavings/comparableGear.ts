@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { Category } from "@tareline/core";
 import type { CatalogProduct, GearItem, ProductSpecs } from "@/api/schema.generated";
 import { classifyProduct } from "@/gear/classifyProduct";
@@ -58,19 +59,19 @@ function inferProductType(item: GearItem): ProductType | null {
   return isPlausible ? match.productType : null;
 }
 
-function describeFromText(item: GearItem): ComparableGear | null {
+const parseItemText = weakMapMemoize((item: GearItem): ComparableGear | null => {
   const productType = inferProductType(item);
   if (!productType) return null;
   const text = getItemText(item);
   const subtype = SUBTYPES[productType]?.find(([pattern]) => pattern.test(text))?.[1];
   return { record: item, productType: subtype ?? productType, catalogSpecs: null, text };
-}
+});
 
 function getProductFamily({ productType }: CatalogProduct): string {
   return TENT_TYPES.has(productType) ? "tent" : productType;
 }
 
-export function describeProduct(product: CatalogProduct): ComparableGear {
+export function toComparableProduct(product: CatalogProduct): ComparableGear {
   return {
     record: product,
     productType: getProductFamily(product),
@@ -79,27 +80,18 @@ export function describeProduct(product: CatalogProduct): ComparableGear {
   };
 }
 
-const textDescriptions = new WeakMap<GearItem, ComparableGear | null>();
-
-/** Describes `item` from its catalog `product` or else from its text. Null if its type is unclear. */
-export function describeItem(item: GearItem, product?: CatalogProduct): ComparableGear | null {
-  if (product) {
-    // `weightBasis` describes the catalog's figure, and not one that the user has entered instead.
-    const catalogSpecs =
-      product.specs.weightBasis && item.weightGrams !== product.weightGrams
-        ? { ...product.specs, weightBasis: undefined }
-        : product.specs;
-    return {
-      record: item,
-      productType: getProductFamily(product),
-      catalogSpecs,
-      text: getItemText(item),
-    };
-  }
-  let description = textDescriptions.get(item);
-  if (description === undefined) {
-    description = describeFromText(item);
-    textDescriptions.set(item, description);
-  }
-  return description;
+/** Converts `item` through its catalog `product` or else its text. Null if its type is unclear. */
+export function toComparableItem(item: GearItem, product?: CatalogProduct): ComparableGear | null {
+  if (!product) return parseItemText(item);
+  // `weightBasis` describes the catalog's figure, and not one that the user has entered instead.
+  const catalogSpecs =
+    product.specs.weightBasis && item.weightGrams !== product.weightGrams
+      ? { ...product.specs, weightBasis: undefined }
+      : product.specs;
+  return {
+    record: item,
+    productType: getProductFamily(product),
+    catalogSpecs,
+    text: getItemText(item),
+  };
 }

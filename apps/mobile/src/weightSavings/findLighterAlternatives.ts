@@ -2,7 +2,7 @@ import type { CatalogProduct, GearItem, HikerProfile } from "@/api/schema.genera
 import type { PackLine } from "@/packs/packSelectors";
 import { getBaseQuantity, listBaseLines } from "./baseLines";
 import { indexCandidates, indexProductsById, isExemptCategory } from "./candidateIndex";
-import { type ComparableGear, describeItem } from "./comparableGear";
+import { type ComparableGear, toComparableItem } from "./comparableGear";
 import { findNamedProduct } from "./findNamedProduct";
 import {
   createSearch,
@@ -87,16 +87,16 @@ export function findLighterAlternatives({
   const productsById = indexProductsById(products);
   const candidateIndexes = indexCandidates(gearItems, products);
 
-  function describeLine({ gearItem }: PackLine): ComparableGear | null {
-    return describeItem(gearItem, productsById.get(gearItem.catalogId));
+  function getLineGear({ gearItem }: PackLine): ComparableGear | null {
+    return toComparableItem(gearItem, productsById.get(gearItem.catalogId));
   }
 
   const packedItemIds = lines.map((line) => line.gearItem.id);
   const hasTrekkingPoles = lines.some(
-    (line) => describeLine(line)?.productType === "trekking_poles",
+    (line) => getLineGear(line)?.productType === "trekking_poles",
   );
-  const describedLines = listBaseLines(lines).flatMap((line) => {
-    const current = isExemptCategory(line.gearItem) ? null : describeLine(line);
+  const comparableLines = listBaseLines(lines).flatMap((line) => {
+    const current = isExemptCategory(line.gearItem) ? null : getLineGear(line);
     if (!current) return [];
     if (current.catalogSpecs) return { line, current };
     const productsOfType = candidateIndexes.catalog.get(current.productType) ?? [];
@@ -105,7 +105,7 @@ export function findLighterAlternatives({
   });
 
   return SOURCES.flatMap((source) => {
-    const searches = describedLines.flatMap(({ line, current }) => {
+    const searches = comparableLines.flatMap(({ line, current }) => {
       const gearOfType = candidateIndexes[source].get(current.productType) ?? [];
       const context = { source, qty: line.qty, hasTrekkingPoles, hikerSex };
       return createSearch(line, current, gearOfType, context) ?? [];

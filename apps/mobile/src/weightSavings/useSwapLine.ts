@@ -1,5 +1,6 @@
 import { getGearTitle } from "@tareline/core";
-import { useCallback, useRef } from "react";
+import debounce from "lodash.debounce";
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useToast } from "@/components/overlays/ToastProvider";
 import { useAppDispatch } from "@/store/hooks";
@@ -8,20 +9,16 @@ import { saveRecords } from "@/store/recordActions";
 import type { Suggestion } from "./findLighterAlternatives";
 
 /** A swap moves the next card under the finger, where a double tap would swap that one too. */
-const MIN_SWAP_INTERVAL_MS = 500;
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Returns the function that replaces a line with its suggested item, and offers to undo that. */
 export function useSwapLine(): (suggestion: Suggestion) => void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const lastSwapTimeMs = useRef(0);
 
-  return useCallback(
-    ({ line: { packItem }, alternative: { record } }) => {
-      if (Date.now() - lastSwapTimeMs.current < MIN_SWAP_INTERVAL_MS) return;
-      lastSwapTimeMs.current = Date.now();
-
+  return useMemo(() => {
+    function swapLine({ line: { packItem }, alternative: { record } }: Suggestion): void {
       const replacement = {
         ...packItem,
         id: getLineId(packItem.packId, record.id),
@@ -37,7 +34,7 @@ export function useSwapLine(): (suggestion: Suggestion) => void {
           onPress: () => dispatch(saveRecords([{ ...replacement, deleted: true }, packItem])),
         },
       });
-    },
-    [dispatch, showToast, t],
-  );
+    }
+    return debounce(swapLine, DOUBLE_TAP_INTERVAL_MS, { leading: true, trailing: false });
+  }, [dispatch, showToast, t]);
 }
