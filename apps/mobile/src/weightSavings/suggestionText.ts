@@ -1,4 +1,5 @@
-import { formatMeasurement, GRAMS_PER_UNIT, type UnitSystem } from "@tareline/core";
+import { GRAMS_PER_UNIT, type UnitSystem } from "@tareline/core";
+import { formatTemperatureRating } from "@/catalog/temperatureRating";
 import { formatPrice } from "@/gear/prices";
 import { i18n } from "@/i18n";
 import { joinDetails } from "@/lib/joinDetails";
@@ -35,13 +36,9 @@ function formatStatedSpec(
   if (!reading || reading.isInferred) return null;
   const { value } = reading;
   if (spec !== "temperatureRatingC") return i18n.t(`weightSavings.specValues.${spec}`, { value });
-  // The catalog's −7 °C converts to 19 °F, so the exact 20 °F of the product's name takes priority.
+  // The catalog rounds to whole °C, so an agreeing figure in the product's name takes priority.
   const exactValue = parseSpec(gear.text, spec)?.value ?? value;
-  return formatMeasurement(
-    "temperature",
-    Math.round(exactValue) === value ? exactValue : value,
-    unitSystem,
-  );
+  return formatTemperatureRating(Math.round(exactValue) === value ? exactValue : value, unitSystem);
 }
 
 /** Compares the main spec of both sides, as in "Both sleep 2". Null unless both state it. */

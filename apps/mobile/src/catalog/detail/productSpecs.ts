@@ -1,22 +1,14 @@
-import {
-  convertFromMetric,
-  convertToMetric,
-  formatMeasurement,
-  formatNumber,
-  formatWeight,
-  type UnitSystem,
-} from "@tareline/core";
+import { formatNumber, formatWeight, type UnitSystem } from "@tareline/core";
 import type { CatalogProduct, ProductSpecs } from "@/api/schema.generated";
 import { formatPrice } from "@/gear/prices";
 import { i18n } from "@/i18n";
 import { getProductTypeLabel } from "../productTypes";
+import { formatTemperatureRating } from "../temperatureRating";
 
 const FLUID_OUNCES_PER_LITER = 33.814;
 
 /** Larger volumes, such as those of packs, are stated in liters in both unit systems. */
 const MAX_FLUID_VOLUME_L = 4;
-
-const RATING_STEP_F = 5;
 
 interface SpecRow {
   label: string;
@@ -39,15 +31,6 @@ function formatVolume(liters: number, unitSystem: UnitSystem): string {
   }
   const fluidOunces = formatNumber(liters * FLUID_OUNCES_PER_LITER);
   return i18n.t("catalog.specValues.fluidOunces", { value: liters, fluidOunces });
-}
-
-/** The catalog holds whole °C, so a 20 °F rating is −7 °C, whose exact conversion is 19 °F. */
-function formatTemperatureRating(celsius: number, unitSystem: UnitSystem): string {
-  const fahrenheit = convertFromMetric("temperature", celsius, "imperial");
-  const nearestStepF = Math.round(fahrenheit / RATING_STEP_F) * RATING_STEP_F;
-  const nearestStepC = convertToMetric("temperature", nearestStepF, "imperial");
-  const ratingC = Math.round(nearestStepC) === celsius ? nearestStepC : celsius;
-  return formatMeasurement("temperature", ratingC, unitSystem);
 }
 
 /** Specs whose unit is the same in both unit systems. */
