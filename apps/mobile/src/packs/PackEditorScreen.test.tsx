@@ -98,6 +98,22 @@ describe("Pack Editor", () => {
     expect(screen.getByRole("heading", { name: "Comfort copy" })).toBeOnTheScreen();
   });
 
+  it("shortens the name of a copy between characters", async () => {
+    const name = `${"a".repeat(74)}🏔`;
+    const { memoryApi } = await renderApp({
+      records: [trip, { ...pack, name }],
+      path: `/packs/${pack.id}`,
+    });
+
+    await pressButton("More actions");
+    await pressButton("Duplicate");
+
+    expect(memoryApi.listRecords("pack")).toMatchObject([
+      { name },
+      { name: `${"a".repeat(74)} copy` },
+    ]);
+  });
+
   it("deletes the pack after a confirmation", async () => {
     const { memoryApi } = await renderEditor();
 

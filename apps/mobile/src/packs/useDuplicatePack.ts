@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
 import { useTierLimit } from "@/billing/limits";
 import { useDialogs } from "@/components/overlays/useDialogs";
+import { truncateText } from "@/lib/truncateText";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { formatDateRange } from "@/trips/tripDates";
 import { selectTrips } from "@/trips/tripSelectors";
@@ -19,7 +20,7 @@ export function useDuplicatePack(pack: Pack): () => void {
 
   function duplicateIntoTrip(tripId: string): void {
     const suffix = tripId === pack.tripId ? t("packs.duplicate.nameSuffix") : "";
-    const name = pack.name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix;
+    const name = truncateText(pack.name, MAX_NAME_LENGTH - suffix.length) + suffix;
     const copyId = dispatch(duplicatePack(pack, tripId, name));
     router.replace(`/packs/${copyId}`);
   }

@@ -3,6 +3,7 @@ import { useMemo } from "react";
 import { fetchCatalogPage } from "@/api/catalogApi";
 import type { CatalogProduct } from "@/api/schema.generated";
 import { useRefetchOnReconnect } from "@/api/useRefetchOnReconnect";
+import { truncateText } from "@/lib/truncateText";
 import { useAppSelector } from "@/store/hooks";
 import { useAccount } from "@/sync/AccountProvider";
 import { selectIsOffline } from "@/sync/syncSelectors";
@@ -35,7 +36,7 @@ export function useProductSearch(query: string, sort: ProductSort): ProductSearc
     queryKey: ["catalogSearch", query, sort],
     queryFn: ({ pageParam }) =>
       fetchCatalogPage(api, {
-        q: query.slice(0, MAX_QUERY_LENGTH),
+        q: truncateText(query, MAX_QUERY_LENGTH),
         sort,
         cursor: pageParam || undefined,
       }),

@@ -1,4 +1,4 @@
-import { truncateText } from "../truncateText";
+import { truncateText } from "@/lib/truncateText";
 
 /** At up to three UTF-8 bytes a unit, this stays under the 255 bytes that file systems allow. */
 const MAX_STEM_LENGTH = 80;

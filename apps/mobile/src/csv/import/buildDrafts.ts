@@ -1,9 +1,9 @@
 import { MAX_NAME_LENGTH } from "@tareline/core";
 import { i18n } from "@/i18n";
+import { truncateText } from "@/lib/truncateText";
 import { buildPackItemDraft } from "@/packs/lineActions";
 import type { RecordDraft } from "@/store/records";
 import { buildBlankTrip } from "@/trips/tripEdit";
-import { truncateText } from "../truncateText";
 import { resolveCurrency } from "./currencies";
 import type { ImportItem, ItemRow } from "./types";
 

@@ -1,5 +1,5 @@
 import { i18n } from "@/i18n";
-import { truncateText } from "../truncateText";
+import { truncateText } from "@/lib/truncateText";
 import type { Reason } from "./reasons";
 
 const MAX_QUOTED_LENGTH = 40;

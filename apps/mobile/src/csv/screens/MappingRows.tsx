@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CATEGORY_ICONS } from "@/components/categoryIcons";
 import { CategoryTile, IconTile } from "@/components/IconTile";
+import { truncateText } from "@/lib/truncateText";
 import { colors } from "@/theme/tokens";
 import { assignColumnField } from "../import/columnFields";
 import { type CategoryMapping, COLUMN_FIELDS, type Column } from "../import/types";
-import { truncateText } from "../truncateText";
 import type { ImportSession } from "./ImportSessionProvider";
 import { SelectRow } from "./SelectRow";
 

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from "@tareline/core";
-import { truncateText } from "../../truncateText";
+import { truncateText } from "@/lib/truncateText";
 import { getCell, hasValue } from "../cells";
 import type { Adjustment } from "../reasons";
 import type { ImportItem, RowContext, TableRow } from "../types";
