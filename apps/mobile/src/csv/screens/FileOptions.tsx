@@ -7,8 +7,8 @@ import { SwitchRow } from "@/components/lists/SwitchRow";
 import { Notice } from "@/components/Notice";
 import { describeReason } from "../import/describeReason";
 import { DECIMAL_MARKS } from "../import/types";
-import type { ImportSession } from "./ImportSessionProvider";
 import { SelectRow } from "./SelectRow";
+import type { ImportSession } from "./useImportSession";
 
 /** The options that apply to the whole file, below the question that is still open. */
 export function FileOptions({ preview, options, changeOptions }: ImportSession): ReactNode {

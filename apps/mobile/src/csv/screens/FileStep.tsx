@@ -10,7 +10,7 @@ import { StateMessage } from "@/components/StateMessage";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { describeReason } from "../import/describeReason";
 import { HeadlineCard } from "./HeadlineCard";
-import type { ImportFile } from "./ImportSessionProvider";
+import type { ImportFile } from "./ImportFileProvider";
 import { useFilePicker } from "./useFilePicker";
 
 const SOURCES = [

@@ -1,11 +1,11 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
-import { ImportSessionProvider } from "./ImportSessionProvider";
+import { ImportFileProvider } from "./ImportFileProvider";
 
 export function ImportLayout(): ReactNode {
   return (
-    <ImportSessionProvider>
+    <ImportFileProvider>
       <Stack screenOptions={{ headerShown: false }} />
-    </ImportSessionProvider>
+    </ImportFileProvider>
   );
 }

@@ -6,14 +6,16 @@ import { TopBar } from "@/components/layout/TopBar";
 import { joinDetails } from "@/lib/joinDetails";
 import { FirstPullGate } from "@/sync/FirstPullGate";
 import { FileStep } from "./FileStep";
-import { useImportSession } from "./ImportSessionProvider";
+import { useImportFile } from "./ImportFileProvider";
 import { PreviewStep } from "./PreviewStep";
 import { SummaryStep } from "./SummaryStep";
 import type { ImportResult } from "./useImportSelection";
+import { useImportSession } from "./useImportSession";
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { session, closeFile } = useImportSession();
+  const { closeFile } = useImportFile();
+  const session = useImportSession();
   const subtitle = session
     ? joinDetails(session.fileName, t(`csv.formats.${session.preview.format}`))
     : undefined;
@@ -34,7 +36,8 @@ export function ImportScreen(): ReactNode {
 }
 
 function CurrentStep(): ReactNode {
-  const { session, openFile, closeFile } = useImportSession();
+  const { openFile, closeFile } = useImportFile();
+  const session = useImportSession();
   const [result, setResult] = useState<ImportResult | null>(null);
 
   function showSummary(importResult: ImportResult): void {

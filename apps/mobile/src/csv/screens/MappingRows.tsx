@@ -7,8 +7,8 @@ import { truncateText } from "@/lib/truncateText";
 import { colors } from "@/theme/tokens";
 import { assignColumnField } from "../import/columnFields";
 import { type CategoryMapping, COLUMN_FIELDS, type Column } from "../import/types";
-import type { ImportSession } from "./ImportSessionProvider";
 import { SelectRow } from "./SelectRow";
+import type { ImportSession } from "./useImportSession";
 
 const AUTOMATIC_CATEGORY_ICON = "auto-fix";
 

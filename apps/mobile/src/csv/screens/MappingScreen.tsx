@@ -10,8 +10,8 @@ import { SectionHeader } from "@/components/lists/SectionHeader";
 import { navigateBack } from "@/lib/navigateBack";
 import type { CategoryMapping, Column, ImportPreview } from "../import/types";
 import { FileOptions } from "./FileOptions";
-import { type ImportSession, useImportSession } from "./ImportSessionProvider";
 import { CategoryMappingRow, ColumnMappingRow } from "./MappingRows";
+import { type ImportSession, useImportSession } from "./useImportSession";
 
 type MappingEntry =
   | { type: "header"; section: "columns" | "categories" }
@@ -29,7 +29,7 @@ function listEntries({ columns, categoryMappings }: ImportPreview): MappingEntry
 /** Edits how the open file is read. Each change applies to the preview at once. */
 export function MappingScreen(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useImportSession();
+  const session = useImportSession();
   if (!session) return <Redirect href="/import" />;
   return (
     <Screen>

@@ -4,7 +4,6 @@ import { Button } from "@/components/controls/Button";
 import { BottomBar } from "@/components/layout/BottomBar";
 import { Column } from "@/components/layout/Flex";
 import { List } from "@/components/lists/List";
-import type { ImportSession } from "./ImportSessionProvider";
 import { ImportStats } from "./ImportStats";
 import { PreviewOptions } from "./PreviewOptions";
 import { ItemListRow, SkippedListRow } from "./PreviewRows";
@@ -12,6 +11,7 @@ import { QuestionPrompt } from "./QuestionPrompt";
 import { RowFilterBar } from "./RowFilterBar";
 import { filterRows, type RowFilter } from "./rowFilter";
 import { type ImportResult, type ImportSelection, useImportSelection } from "./useImportSelection";
+import type { ImportSession } from "./useImportSession";
 
 interface PreviewStepProps {
   session: ImportSession;

@@ -3,7 +3,7 @@ import { useServices } from "@/services/ServicesContext";
 import type { PickedFile } from "@/services/types";
 import { checkFileSize, readTable } from "../import/readTable";
 import type { Refusal } from "../import/reasons";
-import type { ImportFile } from "./ImportSessionProvider";
+import type { ImportFile } from "./ImportFileProvider";
 
 interface FilePicker {
   /** Why the last picked file cannot be imported. */

@@ -9,7 +9,7 @@ import type { RecordDraft } from "@/store/records";
 import { getTodayDate } from "@/trips/tripDates";
 import { buildDrafts } from "../import/buildDrafts";
 import { type ImportSummary, summarizePreview } from "../import/summarizePreview";
-import type { ImportSession } from "./ImportSessionProvider";
+import type { ImportSession } from "./useImportSession";
 
 export interface ImportResult {
   summary: ImportSummary;
