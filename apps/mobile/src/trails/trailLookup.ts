@@ -5,6 +5,7 @@ import type { TrailQuery } from "@/api/trailsApi";
 import { updateRecord } from "@/store/recordActions";
 import { selectVisibleRecord } from "@/store/recordSelectors";
 import type { AppThunk } from "@/store/store";
+import { hasOrderedTemperatures } from "@/trips/tripEdit";
 
 export interface TrailLookupResult {
   trail: TrailDetail;
@@ -16,13 +17,6 @@ export interface TrailLookupResult {
 /** Returns the parameters of a lookup for `trip`, or null if it has no trail name. */
 export function buildTrailQuery({ trailName, startDate, endDate }: Trip): TrailQuery | null {
   return trailName ? { name: trailName, start: startDate, end: endDate } : null;
-}
-
-export function hasOrderedTemperatures({
-  tempMinC,
-  tempMaxC,
-}: Pick<Trip, "tempMinC" | "tempMaxC">): boolean {
-  return tempMinC === null || tempMaxC === null || tempMinC <= tempMaxC;
 }
 
 /**

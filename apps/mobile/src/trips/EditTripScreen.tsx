@@ -11,7 +11,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { deleteRecords, updateRecord } from "@/store/recordActions";
 import { TripForm } from "./form/TripForm";
 import type { TripValues } from "./form/tripSchema";
-import { completeTripChanges } from "./tripEdit";
+import { completeTripChanges, resolveRangeConflicts } from "./tripEdit";
 
 export function EditTripScreen({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -19,8 +19,9 @@ export function EditTripScreen({ trip }: { trip: Trip }): ReactNode {
   const { showConfirmation } = useDialogs();
   const packCount = useAppSelector((state) => selectTripPacks(state, trip.id).length);
 
-  function saveChanges(_values: TripValues, changedValues: Partial<TripValues>): void {
-    dispatch(updateRecord("trip", trip.id, completeTripChanges(trip, changedValues)));
+  function saveChanges(values: TripValues, changedValues: Partial<TripValues>): void {
+    const changes = resolveRangeConflicts(trip, changedValues, values);
+    dispatch(updateRecord("trip", trip.id, completeTripChanges(trip, changes)));
     navigateBack();
   }
 

@@ -1,5 +1,5 @@
 import { buildTrip } from "@tareline/core/test";
-import { completeTripChanges } from "./tripEdit";
+import { completeTripChanges, resolveRangeConflicts } from "./tripEdit";
 
 const trip = buildTrip({
   trailName: "Rae Lakes Loop",
@@ -38,5 +38,26 @@ describe("completeTripChanges", () => {
     expect(
       completeTripChanges(trip, { trailName: "JMT", elevationGainM: 900 }).elevationGainM,
     ).toBe(900);
+  });
+});
+
+describe("resolveRangeConflicts", () => {
+  const formValues = buildTrip({ startDate: "2027-07-01", endDate: "2027-07-05" });
+
+  it("keeps another device's start date that precedes the edited end date", () => {
+    const syncedTrip = buildTrip({ startDate: "2027-07-02", endDate: "2027-07-03" });
+
+    expect(resolveRangeConflicts(syncedTrip, { endDate: "2027-07-05" }, formValues)).toEqual({
+      endDate: "2027-07-05",
+    });
+  });
+
+  it("replaces another device's start date that follows the edited end date", () => {
+    const syncedTrip = buildTrip({ startDate: "2027-08-01", endDate: "2027-08-03" });
+
+    expect(resolveRangeConflicts(syncedTrip, { endDate: "2027-07-05" }, formValues)).toEqual({
+      startDate: "2027-07-01",
+      endDate: "2027-07-05",
+    });
   });
 });

@@ -1,9 +1,35 @@
-import type { TrailField } from "@tareline/core";
+import { countTripDays, isInRange, RANGES, type TrailField } from "@tareline/core";
 import type { RecordFields } from "@/store/records";
+import type { DateRange } from "./tripDates";
 
 type TripChanges = Partial<RecordFields<"trip">>;
+type TemperatureRange = Pick<RecordFields<"trip">, "tempMinC" | "tempMaxC">;
 
 const TEMPERATURE_FIELDS: readonly TrailField[] = ["tempMinC", "tempMaxC"];
+
+export function hasOrderedTemperatures({ tempMinC, tempMaxC }: TemperatureRange): boolean {
+  return tempMinC === null || tempMaxC === null || tempMinC <= tempMaxC;
+}
+
+export function hasValidDuration({ startDate, endDate }: DateRange): boolean {
+  return isInRange(countTripDays(startDate, endDate), RANGES.tripDays);
+}
+
+/**
+ * A lookup or a sync can set one end of a range while the user edits the other. Where `changes`
+ * would then make `trip` invalid, the validated pair in `formValues` replaces both ends.
+ */
+export function resolveRangeConflicts(
+  trip: RecordFields<"trip">,
+  changes: TripChanges,
+  formValues: DateRange & TemperatureRange,
+): TripChanges {
+  const editedTrip = { ...trip, ...changes };
+  const { startDate, endDate, tempMinC, tempMaxC } = formValues;
+  const dates = hasValidDuration(editedTrip) ? {} : { startDate, endDate };
+  const temperatures = hasOrderedTemperatures(editedTrip) ? {} : { tempMinC, tempMaxC };
+  return { ...changes, ...dates, ...temperatures };
+}
 
 /**
  * Completes the user's `changes` with their effect on auto-filled fields. An edited field becomes

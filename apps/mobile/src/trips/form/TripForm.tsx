@@ -9,7 +9,6 @@ import { TextField } from "@/components/forms/TextField";
 import { useRecordForm } from "@/components/forms/useRecordForm";
 import { useFormUnitSystem } from "@/store/hooks";
 import { TrailNameField } from "@/trails/TrailNameField";
-import { hasOrderedTemperatures } from "@/trails/trailLookup";
 import { DateRangeField } from "./DateRangeField";
 import { buildTripSchema, type TripValues, toTripInputs } from "./tripSchema";
 
@@ -27,16 +26,8 @@ export function TripForm({ initialTrip, onSave }: TripFormProps): ReactNode {
   const { form, submitForm } = useRecordForm({
     schema: buildTripSchema(unitSystem),
     defaultValues: toTripInputs(initialTrip, unitSystem),
-    onSave: saveTrip,
+    onSave,
   });
-
-  // A lookup or a sync can set one temperature while the user types the other. If the two are out
-  // of order, the form's validated pair replaces both.
-  function saveTrip(values: TripValues, changedValues: Partial<TripValues>): void {
-    const { tempMinC, tempMaxC } = values;
-    const isOrdered = hasOrderedTemperatures({ ...initialTrip, ...changedValues });
-    onSave(values, isOrdered ? changedValues : { ...changedValues, tempMinC, tempMaxC });
-  }
 
   const temperatureUnit = getMeasurementUnit("temperature", unitSystem);
   const terrainOptions = [

@@ -1,12 +1,4 @@
-import {
-  countTripDays,
-  isInRange,
-  MAX_NAME_LENGTH,
-  PACES,
-  RANGES,
-  TERRAINS,
-  type UnitSystem,
-} from "@tareline/core";
+import { MAX_NAME_LENGTH, PACES, RANGES, TERRAINS, type UnitSystem } from "@tareline/core";
 import type { UseFormReturn } from "react-hook-form";
 import { z } from "zod";
 import {
@@ -18,6 +10,7 @@ import {
 } from "@/components/forms/fieldSchemas";
 import { i18n } from "@/i18n";
 import type { RecordFields } from "@/store/records";
+import { hasOrderedTemperatures, hasValidDuration } from "../tripEdit";
 
 export type TripValues = Omit<RecordFields<"trip">, "autoFilled">;
 
@@ -58,15 +51,12 @@ export function buildTripSchema(unitSystem: UnitSystem): z.ZodType<TripValues, T
       tempMaxC: temperatureSchema,
       pace: z.enum(PACES),
     })
-    .refine((trip) => isInRange(countTripDays(trip.startDate, trip.endDate), RANGES.tripDays), {
+    .refine(hasValidDuration, {
       path: ["endDate"],
       error: i18n.t("trips.errors.dates", { max: RANGES.tripDays.max }),
     })
-    .refine(
-      ({ tempMinC, tempMaxC }) => tempMinC === null || tempMaxC === null || tempMinC <= tempMaxC,
-      {
-        path: ["tempMinC"],
-        error: i18n.t("trips.errors.temperatureOrder"),
-      },
-    );
+    .refine(hasOrderedTemperatures, {
+      path: ["tempMinC"],
+      error: i18n.t("trips.errors.temperatureOrder"),
+    });
 }
