@@ -1,4 +1,4 @@
-import { countTripDays, formatMeasurement } from "@tareline/core";
+import { formatMeasurement } from "@tareline/core";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +10,7 @@ import { describeProfile } from "@/profiles/profileText";
 import { useProfileMenu } from "@/profiles/useProfileMenu";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
+import { formatTripDuration } from "@/trips/tripDates";
 
 export function ProfileInputRow({ pack }: { pack: Pack }): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +39,7 @@ export function TripInputRow({ trip }: { trip: Trip }): ReactNode {
   function describeTrip(): string {
     if (!hasDistance) return t("calories.inputs.distanceHint");
     return joinDetails(
-      t("trips.dayCount", { count: countTripDays(trip.startDate, trip.endDate) }),
+      formatTripDuration(trip),
       formatMeasurement("distance", distanceKm, unitSystem),
       elevationGainM !== null &&
         t("calories.inputs.gain", {

@@ -31,8 +31,3 @@ export const FORMULA_PATTERN = /^'*[=+\-@\t\r]/;
 export function unescapeFormula(cell: string): string {
   return cell[0] === "'" && FORMULA_PATTERN.test(cell) ? cell.slice(1).trimStart() : cell;
 }
-
-/** Returns brand and product as one name, for the formats that have no brand column. */
-export function getFullName({ brand, product }: { brand: string; product: string }): string {
-  return `${brand} ${product}`.trim();
-}

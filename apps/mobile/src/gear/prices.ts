@@ -13,18 +13,19 @@ export function formatPrice(priceCents: number, currency: string | null): string
   });
 }
 
+/** Formats a price for a text field or a CSV cell, such as "4.50". Null gives an empty string. */
+export function formatPriceAmount(priceCents: number | null): string {
+  return priceCents === null ? "" : (priceCents / CENTS_PER_UNIT).toFixed(2);
+}
+
 /** Formats the cost of `lines` as one sum per currency, such as "$549 + €80". Null if none has a price. */
 export function formatCost(lines: readonly { gearItem: GearItem; qty: number }[]): string | null {
   const centsByCurrency = new Map<string | null, number>();
-  for (const {
-    gearItem: { priceCents, currency },
-    qty,
-  } of lines) {
-    if (priceCents)
-      centsByCurrency.set(currency, (centsByCurrency.get(currency) ?? 0) + priceCents * qty);
+  for (const { gearItem, qty } of lines) {
+    const { priceCents, currency } = gearItem;
+    if (!priceCents) continue;
+    centsByCurrency.set(currency, (centsByCurrency.get(currency) ?? 0) + priceCents * qty);
   }
-  return (
-    [...centsByCurrency].map(([currency, cents]) => formatPrice(cents, currency)).join(" + ") ||
-    null
-  );
+  if (centsByCurrency.size === 0) return null;
+  return [...centsByCurrency].map(([currency, cents]) => formatPrice(cents, currency)).join(" + ");
 }

@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 import type { WeightLine } from "@tareline/core";
 import type { GearItem, Kit, KitItem } from "@/api/schema.generated";
 import { sortByGearName } from "@/gear/gearFilter";
-import { compareText } from "@/lib/compareText";
+import { sortByName } from "@/lib/sortByName";
 import { createTableSelector, listUndeletedRecords } from "@/store/recordSelectors";
 import type { RootState } from "@/store/store";
 
@@ -39,7 +39,5 @@ export const selectKitLines = createSelector(
 
 /** Selects the kits, in order of name. */
 export const selectKits = createSelector([createTableSelector("kit")], (table): Kit[] =>
-  listUndeletedRecords(table).sort((left, right) =>
-    compareText(left.name.toLowerCase(), right.name.toLowerCase()),
-  ),
+  sortByName(listUndeletedRecords(table)),
 );

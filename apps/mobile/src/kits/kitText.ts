@@ -1,4 +1,4 @@
-import { formatLineTitle } from "@/gear/lineTitle";
+import { formatLineTitle } from "@/gear/gearText";
 import { i18n } from "@/i18n";
 import { joinDetails } from "@/lib/joinDetails";
 import type { KitLine } from "./kitSelectors";

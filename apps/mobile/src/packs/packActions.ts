@@ -1,23 +1,22 @@
 import type { Pack } from "@/api/schema.generated";
 import { getLineId } from "@/store/lineId";
 import { createRecord, saveRecords } from "@/store/recordActions";
+import type { RecordFields } from "@/store/records";
 import type { AppThunk } from "@/store/store";
 import { selectPackLines } from "./packSelectors";
 
-/** Creates an empty, unshared pack and returns its id. */
+/** Returns the fields of an unshared pack that has no profile. */
+export function buildBlankPack(tripId: string, name: string): RecordFields<"pack"> {
+  return { tripId, name, profileId: null, shareSlug: null, checklistMode: false };
+}
+
+/** Creates an empty pack and returns its id. */
 export function createPack(
   tripId: string,
   name: string,
   profileId: string | null = null,
 ): AppThunk<string> {
-  return createRecord({
-    type: "pack",
-    tripId,
-    name,
-    profileId,
-    shareSlug: null,
-    checklistMode: false,
-  });
+  return createRecord({ type: "pack", ...buildBlankPack(tripId, name), profileId });
 }
 
 /** Copies `pack` into the trip `tripId`, without its public link and ticks, and returns the copy's id. */

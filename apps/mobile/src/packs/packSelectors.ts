@@ -3,7 +3,8 @@ import type { WeightLine } from "@tareline/core";
 import { shallowEqual } from "react-redux";
 import type { GearItem, Pack, PackItem } from "@/api/schema.generated";
 import { sortByGearName } from "@/gear/gearFilter";
-import { compareText } from "@/lib/compareText";
+import { groupBy } from "@/lib/groupBy";
+import { sortByName } from "@/lib/sortByName";
 import { createTableSelector, listUndeletedRecords } from "@/store/recordSelectors";
 import type { RootState } from "@/store/store";
 
@@ -23,15 +24,7 @@ const buildPackLine = weakMapMemoize((packItem: PackItem, gearItem: GearItem): P
 
 const selectPackItemsByPackId = createSelector(
   [createTableSelector("packItem")],
-  (table): Map<string, PackItem[]> => {
-    const itemsByPackId = new Map<string, PackItem[]>();
-    for (const packItem of listUndeletedRecords(table)) {
-      const siblings = itemsByPackId.get(packItem.packId);
-      if (siblings) siblings.push(packItem);
-      else itemsByPackId.set(packItem.packId, [packItem]);
-    }
-    return itemsByPackId;
-  },
+  (table): Map<string, PackItem[]> => groupBy(listUndeletedRecords(table), (item) => item.packId),
 );
 
 /** Each pack has its own selector, so an edit to one pack does not rebuild the lines of the others. */
@@ -62,7 +55,5 @@ export function selectPackLines(state: RootState, packId: string): PackLine[] {
 export const selectTripPacks = createSelector(
   [createTableSelector("pack"), (_state: RootState, tripId: string) => tripId],
   (table, tripId): Pack[] =>
-    listUndeletedRecords(table)
-      .filter((pack) => pack.tripId === tripId)
-      .sort((left, right) => compareText(left.name.toLowerCase(), right.name.toLowerCase())),
+    sortByName(listUndeletedRecords(table).filter((pack) => pack.tripId === tripId)),
 );

@@ -1,7 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { foldText } from "@tareline/core";
 import type { HikerProfile, Pack } from "@/api/schema.generated";
-import { compareText } from "@/lib/compareText";
+import { sortByName } from "@/lib/sortByName";
 import {
   createTableSelector,
   isVisible,
@@ -13,10 +12,7 @@ import type { RootState } from "@/store/store";
 /** Selects all profiles, in order of name. */
 export const selectProfiles = createSelector(
   [createTableSelector("hikerProfile")],
-  (table): HikerProfile[] =>
-    listUndeletedRecords(table).sort((left, right) =>
-      compareText(foldText(left.name), foldText(right.name)),
-    ),
+  (table): HikerProfile[] => sortByName(listUndeletedRecords(table)),
 );
 
 /** A `profileId` that refers to a deleted profile counts as none. */

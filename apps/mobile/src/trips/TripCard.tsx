@@ -22,7 +22,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { OverLimitTag } from "@/sync/OverLimitTag";
 import { spacing } from "@/theme/tokens";
-import { formatDateRange } from "./tripDates";
+import { formatDateRange, formatTripDuration } from "./tripDates";
 import { selectLightestPackLines } from "./tripSelectors";
 
 export function TripCard({ trip, todayDate }: { trip: Trip; todayDate: string }): ReactNode {
@@ -33,7 +33,7 @@ export function TripCard({ trip, todayDate }: { trip: Trip; todayDate: string })
   const isPast = trip.endDate < todayDate;
 
   function getTimingText(): string {
-    if (isPast) return t("trips.dayCount", { count: countTripDays(trip.startDate, trip.endDate) });
+    if (isPast) return formatTripDuration(trip);
     if (trip.startDate <= todayDate) return t("trips.inProgress");
     return t("trips.startsIn", { count: countTripDays(todayDate, trip.startDate) - 1 });
   }

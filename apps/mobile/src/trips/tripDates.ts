@@ -35,8 +35,12 @@ export function formatDateRange(
   return `${format(start, "MMM d")} – ${format(end, isSameMonth(start, end) ? "d" : "MMM d")}${yearSuffix}`;
 }
 
+/** Formats the length of a range, such as "4 days". */
+export function formatTripDuration({ startDate, endDate }: DateRange): string {
+  return i18n.t("trips.dayCount", { count: countTripDays(startDate, endDate) });
+}
+
 /** Formats a range with its length, such as "Aug 14 – 17 · 4 days". */
 export function formatTripDates(range: DateRange): string {
-  const dayCount = countTripDays(range.startDate, range.endDate);
-  return joinDetails(formatDateRange(range), i18n.t("trips.dayCount", { count: dayCount }));
+  return joinDetails(formatDateRange(range), formatTripDuration(range));
 }

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { calculatePackTotals } from "@tareline/core";
 import type { Trip } from "@/api/schema.generated";
 import { compareText } from "@/lib/compareText";
+import { hasLines, rankPacks } from "@/packs/compare/packRanking";
 import { type PackLine, selectPackLines, selectTripPacks } from "@/packs/packSelectors";
 import { createTableSelector, listUndeletedRecords } from "@/store/recordSelectors";
 import type { RootState } from "@/store/store";
@@ -13,10 +13,9 @@ export const selectTrips = createSelector([createTableSelector("trip")], (table)
 
 /** Selects the lines of the trip's pack with the lowest base weight, ignoring empty packs. */
 export function selectLightestPackLines(state: RootState, tripId: string): PackLine[] | undefined {
-  const [lightestPack] = selectTripPacks(state, tripId)
-    .map((pack) => selectPackLines(state, pack.id))
-    .filter((lines) => lines.length > 0)
-    .map((lines) => ({ lines, baseGrams: calculatePackTotals(lines).baseGrams }))
-    .sort((left, right) => left.baseGrams - right.baseGrams);
-  return lightestPack?.lines;
+  const packs = selectTripPacks(state, tripId).map((pack) => ({
+    pack,
+    lines: selectPackLines(state, pack.id),
+  }));
+  return rankPacks(packs).find(hasLines)?.lines;
 }

@@ -1,5 +1,6 @@
 import { weakMapMemoize } from "@reduxjs/toolkit";
 import type { CatalogProduct, GearItem } from "@/api/schema.generated";
+import { groupBy } from "@/lib/groupBy";
 import { type ComparableGear, toComparableItem, toComparableProduct } from "./comparableGear";
 import type { Source } from "./rules/types";
 
@@ -11,12 +12,7 @@ export function isExemptCategory({ category }: GearItem): boolean {
 }
 
 function indexByType(candidates: readonly ComparableGear[]): CandidateIndex {
-  const index = new Map<string, ComparableGear[]>();
-  for (const candidate of candidates) {
-    const group = index.get(candidate.productType);
-    if (group) group.push(candidate);
-    else index.set(candidate.productType, [candidate]);
-  }
+  const index = groupBy(candidates, (candidate) => candidate.productType);
   for (const group of index.values())
     group.sort((left, right) => left.record.weightGrams - right.record.weightGrams);
   return index;

@@ -1,5 +1,6 @@
 import type { Category } from "@tareline/core";
 import type { CatalogProduct, WeightStat } from "@/api/schema.generated";
+import { groupBy } from "@/lib/groupBy";
 import { getProductTypeLabel } from "../productTypes";
 
 export interface ProductFilter {
@@ -42,15 +43,11 @@ interface TypeOption {
 
 /** Returns the types of `products`, the most frequent first. */
 export function listTypeOptions(products: readonly CatalogProduct[]): TypeOption[] {
-  const countsByType = new Map<string, number>();
-  for (const { productType } of products) {
-    countsByType.set(productType, (countsByType.get(productType) ?? 0) + 1);
-  }
-  return [...countsByType]
-    .map(([productType, productCount]) => ({
+  return [...groupBy(products, (product) => product.productType)]
+    .map(([productType, group]) => ({
       productType,
       label: getProductTypeLabel(productType),
-      productCount,
+      productCount: group.length,
     }))
     .sort((left, right) => right.productCount - left.productCount);
 }

@@ -1,6 +1,7 @@
+import { formatPriceAmount } from "@/gear/prices";
 import type { RecordFields } from "@/store/records";
 import { CLOSET_HEADERS } from "../formats";
-import { formatCsv, formatGramsCell, formatPriceCell } from "./csvText";
+import { formatCsv, formatGramsCell } from "./csvText";
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this character. */
 const BYTE_ORDER_MARK = "\ufeff";
@@ -11,7 +12,7 @@ export function buildClosetCsv(gearItems: readonly RecordFields<"gearItem">[]): 
     item.product,
     item.category,
     formatGramsCell(item.weightGrams),
-    formatPriceCell(item.priceCents),
+    formatPriceAmount(item.priceCents),
     item.currency ?? "",
     String(item.isWishlist),
     String(item.isConsumableDefault),

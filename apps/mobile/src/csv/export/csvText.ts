@@ -1,6 +1,5 @@
 import { convertToGrams } from "@tareline/core";
 import Papa from "papaparse";
-import { CENTS_PER_UNIT } from "@/gear/prices";
 import { FORMULA_PATTERN } from "../formats";
 
 export function formatCsv(rows: string[][]): string {
@@ -14,8 +13,4 @@ function hasOtherDelimiter(cell: string): boolean {
 
 export function formatGramsCell(weightGrams: number): string {
   return String(convertToGrams(weightGrams, "g"));
-}
-
-export function formatPriceCell(priceCents: number | null): string {
-  return priceCents === null ? "" : (priceCents / CENTS_PER_UNIT).toFixed(2);
 }

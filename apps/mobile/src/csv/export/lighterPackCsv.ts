@@ -1,7 +1,9 @@
 import { CATEGORY_LABELS, getWornQuantity, groupByCategory, type WeightLine } from "@tareline/core";
+import { getFullName } from "@/gear/gearText";
+import { formatPriceAmount } from "@/gear/prices";
 import type { RecordFields } from "@/store/records";
-import { getFullName, LIGHTERPACK_HEADERS } from "../formats";
-import { formatCsv, formatGramsCell, formatPriceCell } from "./csvText";
+import { LIGHTERPACK_HEADERS } from "../formats";
+import { formatCsv, formatGramsCell } from "./csvText";
 
 type ExportLine = WeightLine & { gearItem: RecordFields<"gearItem"> };
 
@@ -22,7 +24,7 @@ function formatRow(line: ExportLine): string[] {
     formatGramsCell(line.weightGrams),
     "gram",
     "",
-    formatPriceCell(priceCents ?? 0),
+    formatPriceAmount(priceCents ?? 0),
     line.worn ? "Worn" : "",
     line.consumable ? "Consumable" : "",
   ];

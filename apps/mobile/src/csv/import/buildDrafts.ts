@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from "@tareline/core";
 import { i18n } from "@/i18n";
 import { truncateText } from "@/lib/truncateText";
 import { buildPackItemDraft } from "@/packs/lineActions";
+import { buildBlankPack } from "@/packs/packActions";
 import type { RecordDraft } from "@/store/records";
 import { buildBlankTrip } from "@/trips/tripEdit";
 import { resolveCurrency } from "./currencies";
@@ -54,16 +55,7 @@ function buildTripDraft(id: string, name: string, date: string): RecordDraft<"tr
 }
 
 function buildPackDraft(id: string, trip: RecordDraft<"trip">): RecordDraft<"pack"> {
-  return {
-    type: "pack",
-    id,
-    deleted: false,
-    tripId: trip.id,
-    name: trip.name,
-    profileId: null,
-    shareSlug: null,
-    checklistMode: false,
-  };
+  return { type: "pack", id, deleted: false, ...buildBlankPack(trip.id, trip.name) };
 }
 
 function buildLineDraft(

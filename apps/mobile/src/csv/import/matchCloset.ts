@@ -1,6 +1,7 @@
 import { convertToGrams } from "@tareline/core";
+import { getFullName } from "@/gear/gearText";
+import { groupBy } from "@/lib/groupBy";
 import type { RecordOf } from "@/store/records";
-import { getFullName } from "../formats";
 import type { PreviewRow } from "./types";
 
 export type ClosetItem = Pick<
@@ -17,16 +18,10 @@ export function matchCloset(
   rows: readonly PreviewRow[],
   closetItems: readonly ClosetItem[],
 ): PreviewRow[] {
-  const idsByKey = new Map<string, string[]>();
-  for (const item of closetItems) {
-    const key = getMatchKey(item);
-    const ids = idsByKey.get(key) ?? [];
-    ids.push(item.id);
-    idsByKey.set(key, ids);
-  }
+  const unmatchedItemsByKey = groupBy(closetItems, getMatchKey);
   return rows.map((row) => {
     if (row.status === "skipped") return row;
-    const closetItemId = idsByKey.get(getMatchKey(row.item))?.shift();
+    const closetItemId = unmatchedItemsByKey.get(getMatchKey(row.item))?.shift()?.id;
     return closetItemId ? { ...row, status: "inCloset", closetItemId } : row;
   });
 }

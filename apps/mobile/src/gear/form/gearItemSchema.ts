@@ -21,7 +21,7 @@ import {
 } from "@/components/forms/fieldSchemas";
 import { i18n } from "@/i18n";
 import type { RecordFields } from "@/store/records";
-import { CENTS_PER_UNIT } from "../prices";
+import { CENTS_PER_UNIT, formatPriceAmount } from "../prices";
 
 export type GearItemFields = RecordFields<"gearItem">;
 
@@ -46,7 +46,7 @@ export function toGearItemInputs(fields: GearItemFields, unitSystem: UnitSystem)
   return {
     ...fields,
     weightGrams: formatWeightInput(fields.weightGrams, unitSystem),
-    priceCents: fields.priceCents === null ? "" : (fields.priceCents / CENTS_PER_UNIT).toFixed(2),
+    priceCents: formatPriceAmount(fields.priceCents),
     notes: fields.notes ?? "",
   };
 }

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { toGearItemFields } from "@/catalog/catalogGear";
 import { openProductPicker } from "@/catalog/search/productPicker";
 import { useInitialValue } from "@/lib/useInitialValue";
+import { getFullName } from "../gearText";
 import { applyFill, isDifferentProduct } from "./catalogFill";
 import {
   type GearItemFields,
@@ -24,7 +25,7 @@ export function useCatalogFill(defaultValues: GearItemInputs, unitSystem: UnitSy
 
   function startFill(form: GearItemFormState): void {
     const inputs = form.getValues();
-    openProductPicker(`${inputs.brand} ${inputs.product}`.trim(), (product) => {
+    openProductPicker(getFullName(inputs), (product) => {
       const fill = toGearItemFields(product);
       form.setValues(applyFill({ inputs, fill, previousFill: lastFill, unitSystem }), {
         shouldDirty: true,

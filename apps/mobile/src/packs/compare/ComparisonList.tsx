@@ -7,7 +7,7 @@ import { SectionHeader } from "@/components/lists/SectionHeader";
 import { Notice } from "@/components/Notice";
 import { Tag } from "@/components/Tag";
 import { GearRow } from "@/gear/GearRow";
-import { formatLineTitle } from "@/gear/lineTitle";
+import { formatLineTitle } from "@/gear/gearText";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { useManualSync } from "@/sync/useManualSync";

@@ -2,7 +2,6 @@ import {
   CATEGORY_COLORS,
   calculateCategoryWeights,
   calculatePackTotals,
-  countTripDays,
   formatMeasurement,
   formatWeight,
   getWeightParts,
@@ -13,6 +12,7 @@ import {
 import type { Trip } from "@/api/schema.generated";
 import { i18n } from "@/i18n";
 import { joinDetails } from "@/lib/joinDetails";
+import { formatTripDuration } from "@/trips/tripDates";
 
 export interface CardBar {
   label: string;
@@ -43,7 +43,7 @@ export function buildCardContent(
   return {
     // The duration stands in for the dates, which would tell the public when the user is away.
     eyebrow: joinDetails(
-      i18n.t("trips.dayCount", { count: countTripDays(trip.startDate, trip.endDate) }),
+      formatTripDuration(trip),
       trip.distanceKm !== null && formatMeasurement("distance", trip.distanceKm, unitSystem),
     ),
     title: trip.name,
