@@ -6,11 +6,9 @@ import {
 } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card } from "@/components/Card";
-import { HeroFigure } from "@/components/HeroFigure";
-import { Column, Row } from "@/components/layout/Flex";
+import { HeroCard } from "@/components/HeroCard";
+import { Row } from "@/components/layout/Flex";
 import { StatTile } from "@/components/StatTile";
-import { Text } from "@/components/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 
@@ -23,17 +21,11 @@ export function CalorieSummaryCard({ estimate, packGrams }: CalorieSummaryCardPr
   const { t } = useTranslation();
   const unitSystem = useAppSelector(selectUnitSystem);
   return (
-    <Card hasContours>
-      <Column gap="xxs">
-        <Text variant="eyebrow" color="accent">
-          {t("calories.perDay")}
-        </Text>
-        <HeroFigure
-          label={t("calories.perDay")}
-          amount={formatNumber(estimate.dailyKcal)}
-          unit={t("calories.unit")}
-        />
-      </Column>
+    <HeroCard
+      label={t("calories.perDay")}
+      amount={formatNumber(estimate.dailyKcal)}
+      unit={t("calories.unit")}
+    >
       <Row isWrapping>
         <StatTile
           label={t("calories.wholeTrip")}
@@ -45,6 +37,6 @@ export function CalorieSummaryCard({ estimate, packGrams }: CalorieSummaryCardPr
         />
         <StatTile label={t("calories.packWeight")} value={formatWeight(packGrams, unitSystem)} />
       </Row>
-    </Card>
+    </HeroCard>
   );
 }

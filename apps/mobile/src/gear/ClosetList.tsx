@@ -6,7 +6,7 @@ import { CategoryList } from "@/components/lists/CategoryList";
 import { joinDetails } from "@/lib/joinDetails";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { GearRow } from "./GearRow";
 import type { GearFilter } from "./gearFilter";
 import { NoGearMatches } from "./NoGearMatches";
@@ -23,7 +23,7 @@ export function ClosetList({
   filter: GearFilter;
 }): ReactNode {
   const unitSystem = useAppSelector(selectUnitSystem);
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
 
   const summarizeGroup = useCallback(
     (groupItems: GearItem[]) => {
@@ -40,8 +40,7 @@ export function ClosetList({
       renderItem={renderGearRow}
       summarizeGroup={summarizeGroup}
       scrollResetKey={filter}
-      isRefreshing={isSyncing}
-      onRefresh={startSync}
+      {...refreshProps}
     />
   );
 }

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Kit } from "@/api/schema.generated";
-import { GearListCard } from "@/gear/GearListCard";
+import { ContainerCard } from "@/gear/ContainerCard";
 import { describeKitLines } from "./kitText";
 import { useKitLines } from "./useKitLines";
 
@@ -11,7 +11,7 @@ export function KitCard({ kit }: { kit: Kit }): ReactNode {
   const { t } = useTranslation();
   const lines = useKitLines(kit.id);
   return (
-    <GearListCard
+    <ContainerCard
       record={kit}
       details={describeKitLines(lines)}
       grams={sumBy(lines, getLineGrams)}

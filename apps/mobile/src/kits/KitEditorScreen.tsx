@@ -9,15 +9,16 @@ import { Column } from "@/components/layout/Flex";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
 import { CategoryList } from "@/components/lists/CategoryList";
+import { useDialogs } from "@/components/overlays/useDialogs";
 import { StateMessage } from "@/components/StateMessage";
+import { useContainerMenuItems } from "@/gear/useContainerMenuItems";
 import { FirstPullGate } from "@/sync/FirstPullGate";
 import { OverLimitTag } from "@/sync/OverLimitTag";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { KitLineRow } from "./KitLineRow";
 import { KitSummaryCard } from "./KitSummaryCard";
 import type { KitLine } from "./kitSelectors";
 import { useKitLines } from "./useKitLines";
-import { useKitMenu } from "./useKitMenu";
 
 function renderLine(line: KitLine): ReactElement {
   return <KitLineRow line={line} />;
@@ -26,8 +27,13 @@ function renderLine(line: KitLine): ReactElement {
 export function KitEditorScreen({ kit }: { kit: Kit }): ReactNode {
   const { t } = useTranslation();
   const lines = useKitLines(kit.id);
-  const openMenu = useKitMenu(kit);
-  const { isSyncing, startSync } = useManualSync();
+  const { showMenu } = useDialogs();
+  const { renameItem, deleteItem } = useContainerMenuItems(kit);
+  const refreshProps = usePullToSync();
+
+  function openMenu(): void {
+    showMenu({ title: kit.name, items: [renameItem, deleteItem] });
+  }
 
   const header = (
     <Column>
@@ -46,8 +52,7 @@ export function KitEditorScreen({ kit }: { kit: Kit }): ReactNode {
           items={lines}
           renderItem={renderLine}
           ListHeaderComponent={header}
-          isRefreshing={isSyncing}
-          onRefresh={startSync}
+          {...refreshProps}
         />
       ) : (
         <FirstPullGate>

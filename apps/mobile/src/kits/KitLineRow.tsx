@@ -7,9 +7,9 @@ import { Stepper } from "@/components/controls/Stepper";
 import { useIsCompact } from "@/components/layout/useIsCompact";
 import { SwipeToRemove } from "@/components/lists/SwipeToRemove";
 import { useDialogs } from "@/components/overlays/useDialogs";
-import { Tag } from "@/components/Tag";
 import { GearRow } from "@/gear/GearRow";
 import { useRemoveLine } from "@/gear/useRemoveLine";
+import { WishlistTag } from "@/gear/WishlistTag";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { updateRecord } from "@/store/recordActions";
 import { selectUnitSystem } from "@/store/unitSystem";
@@ -55,7 +55,7 @@ export const KitLineRow = memo(function KitLineRow({ line }: { line: KitLine }):
             gearItem={gearItem}
             leading={null}
             value={formatWeight(getLineGrams(line), unitSystem)}
-            tag={gearItem.isWishlist && <Tag label={t("gear.wishlist")} color="warning" />}
+            tag={gearItem.isWishlist && <WishlistTag />}
             hasDivider={false}
             onPress={openMenu}
           />

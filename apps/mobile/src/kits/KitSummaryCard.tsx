@@ -7,11 +7,8 @@ import {
 } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Card } from "@/components/Card";
 import { StackedBar } from "@/components/charts/StackedBar";
-import { HeroFigure } from "@/components/HeroFigure";
-import { Column } from "@/components/layout/Flex";
-import { Text } from "@/components/Text";
+import { HeroCard } from "@/components/HeroCard";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import type { KitLine } from "./kitSelectors";
@@ -21,18 +18,12 @@ export function KitSummaryCard({ lines }: { lines: KitLine[] }): ReactNode {
   const unitSystem = useAppSelector(selectUnitSystem);
   const totalGrams = sumBy(lines, getLineGrams);
   return (
-    <Card hasContours>
-      <Column gap="xxs">
-        <Text variant="eyebrow" color="accent">
-          {t("kits.totalWeight")}
-        </Text>
-        <HeroFigure
-          label={t("kits.totalWeight")}
-          {...getWeightParts(totalGrams, unitSystem)}
-          caption={formatExactWeight(totalGrams, unitSystem)}
-        />
-      </Column>
+    <HeroCard
+      label={t("kits.totalWeight")}
+      {...getWeightParts(totalGrams, unitSystem)}
+      caption={formatExactWeight(totalGrams, unitSystem)}
+    >
       <StackedBar weights={calculateCategoryWeights(lines)} unitSystem={unitSystem} />
-    </Card>
+    </HeroCard>
   );
 }

@@ -12,7 +12,7 @@ import { List } from "@/components/lists/List";
 import { useDialogs } from "@/components/overlays/useDialogs";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { createRecord } from "@/store/recordActions";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { KitCard } from "./KitCard";
 import { selectKits } from "./kitSelectors";
 import { NoKits } from "./NoKits";
@@ -24,7 +24,7 @@ export function KitsScreen(): ReactNode {
   const kits = useAppSelector(selectKits);
   const { showNameDialog } = useDialogs();
   const { runWithinLimit } = useTierLimit("kit");
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
 
   const hasKits = kits.length > 0;
   const isWithinFreeTier = !isPro && kits.length <= FREE_TIER_LIMITS.kit;
@@ -52,8 +52,7 @@ export function KitsScreen(): ReactNode {
           data={kits}
           keyExtractor={(kit) => kit.id}
           renderItem={({ item: kit }) => <KitCard kit={kit} />}
-          isRefreshing={isSyncing}
-          onRefresh={startSync}
+          {...refreshProps}
         />
       ) : (
         <NoKits />

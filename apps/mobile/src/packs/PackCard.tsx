@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
-import { GearListCard } from "@/gear/GearListCard";
+import { ContainerCard } from "@/gear/ContainerCard";
 import { joinDetails } from "@/lib/joinDetails";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
@@ -21,7 +21,7 @@ export function PackCard({ pack }: { pack: Pack }): ReactNode {
   );
 
   return (
-    <GearListCard
+    <ContainerCard
       record={pack}
       details={details}
       grams={baseGrams}
@@ -30,6 +30,6 @@ export function PackCard({ pack }: { pack: Pack }): ReactNode {
       onPress={() => router.push(`/packs/${pack.id}`)}
     >
       {pack.checklistMode && lines.length > 0 && <ProgressTag packId={pack.id} />}
-    </GearListCard>
+    </ContainerCard>
   );
 }

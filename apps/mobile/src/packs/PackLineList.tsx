@@ -5,7 +5,7 @@ import { CategoryList } from "@/components/lists/CategoryList";
 import type { SortOrder } from "@/gear/gearFilter";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { PackLineRow } from "./PackLineRow";
 import { PackListHeader } from "./PackListHeader";
 import type { PackLine } from "./packSelectors";
@@ -31,7 +31,7 @@ export function PackLineList({
   onSummaryVisibilityChange,
 }: PackLineListProps): ReactNode {
   const unitSystem = useAppSelector(selectUnitSystem);
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
   const summarizeGroup = useCallback(
     (groupLines: PackLine[]) => formatWeight(sumBy(groupLines, getLineGrams), unitSystem),
     [unitSystem],
@@ -50,8 +50,7 @@ export function PackLineList({
       renderItem={renderLine}
       summarizeGroup={summarizeGroup}
       ListHeaderComponent={<PackListHeader pack={pack} lines={lines} />}
-      isRefreshing={isSyncing}
-      onRefresh={startSync}
+      {...refreshProps}
       onScroll={({ nativeEvent }) =>
         onSummaryVisibilityChange(nativeEvent.contentOffset.y < SUMMARY_SCROLL_OFFSET)
       }

@@ -7,10 +7,10 @@ import { useIsCompact } from "@/components/layout/useIsCompact";
 import { ListRow } from "@/components/lists/ListRow";
 import { SwipeToRemove } from "@/components/lists/SwipeToRemove";
 import { useDialogs } from "@/components/overlays/useDialogs";
-import { Tag } from "@/components/Tag";
 import { Text } from "@/components/Text";
 import { getGearSubtitle } from "@/gear/gearText";
 import { useRemoveLine } from "@/gear/useRemoveLine";
+import { WishlistTag } from "@/gear/WishlistTag";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { colors, spacing } from "@/theme/tokens";
@@ -47,7 +47,7 @@ export const PackLineRow = memo(function PackLineRow({ line }: { line: PackLine 
             subtitle={
               isPartlyWorn ? t("packs.line.wearing", { wornQty, qty }) : getGearSubtitle(gearItem)
             }
-            tag={gearItem.isWishlist && <Tag label={t("gear.wishlist")} color="warning" />}
+            tag={gearItem.isWishlist && <WishlistTag />}
             hasDivider={false}
             onPress={openPanel}
           />

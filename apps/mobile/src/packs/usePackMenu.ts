@@ -4,8 +4,7 @@ import type { Pack } from "@/api/schema.generated";
 import { useDialogs } from "@/components/overlays/useDialogs";
 import { useCsvExport } from "@/csv/useCsvExport";
 import type { SortOrder } from "@/gear/gearFilter";
-import { useAppDispatch } from "@/store/hooks";
-import { deleteRecords, updateRecord } from "@/store/recordActions";
+import { useContainerMenuItems } from "@/gear/useContainerMenuItems";
 import { useDuplicatePack } from "./useDuplicatePack";
 
 /** Returns the function that opens the Pack Editor's menu. */
@@ -15,35 +14,17 @@ export function usePackMenu(
   onSortOrderChange: (sortOrder: SortOrder) => void,
 ): () => void {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { renameItem, deleteItem } = useContainerMenuItems(pack);
   const startDuplication = useDuplicatePack(pack);
   const { exportPack } = useCsvExport();
-  const { showMenu, showNameDialog, showConfirmation } = useDialogs();
+  const { showMenu } = useDialogs();
   const nextSortOrder = sortOrder === "name" ? "weight" : "name";
-
-  function startRename(): void {
-    showNameDialog({
-      title: t("common.rename"),
-      initialName: pack.name,
-      submitLabel: t("common.save"),
-      onSubmit: (name) => dispatch(updateRecord("pack", pack.id, { name })),
-    });
-  }
-
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t("packs.delete.title", { name: pack.name }),
-      message: t("packs.delete.message"),
-      confirmLabel: t("packs.delete.action"),
-      onConfirm: () => dispatch(deleteRecords([pack])),
-    });
-  }
 
   return () =>
     showMenu({
       title: pack.name,
       items: [
-        { icon: "pencil-outline", title: t("common.rename"), onPress: startRename },
+        renameItem,
         {
           icon: "swap-vertical",
           title: t(`packs.sortBy.${nextSortOrder}`),
@@ -61,12 +42,7 @@ export function usePackMenu(
           subtitle: t("csv.export.packHint"),
           onPress: () => exportPack(pack),
         },
-        {
-          icon: "trash-can-outline",
-          title: t("packs.delete.action"),
-          isDestructive: true,
-          onPress: confirmDeletion,
-        },
+        deleteItem,
       ],
     });
 }

@@ -14,7 +14,7 @@ import { StateMessage } from "@/components/StateMessage";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { FirstPullGate } from "@/sync/FirstPullGate";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { colors } from "@/theme/tokens";
 import { selectProfiles } from "./profileSelectors";
 import { describeProfile } from "./profileText";
@@ -22,7 +22,7 @@ import { describeProfile } from "./profileText";
 export function ProfilesScreen(): ReactNode {
   const { t } = useTranslation();
   const profiles = useAppSelector(selectProfiles);
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
   return (
     <Screen>
       <TopBar title={t("profiles.title")} />
@@ -31,8 +31,7 @@ export function ProfilesScreen(): ReactNode {
           data={profiles}
           keyExtractor={(profile) => profile.id}
           renderItem={({ item: profile }) => <ProfileRow profile={profile} />}
-          isRefreshing={isSyncing}
-          onRefresh={startSync}
+          {...refreshProps}
         />
       ) : (
         <FirstPullGate>

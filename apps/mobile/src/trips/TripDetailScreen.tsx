@@ -18,7 +18,7 @@ import { PackCard } from "@/packs/PackCard";
 import { createPack } from "@/packs/packActions";
 import { selectTripPacks } from "@/packs/packSelectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { sizes, spacing } from "@/theme/tokens";
 import { TrailCard } from "./TrailCard";
 import { formatTripDates } from "./tripDates";
@@ -28,7 +28,7 @@ export function TripDetailScreen({ trip }: { trip: Trip }): ReactNode {
   const dispatch = useAppDispatch();
   const { showNameDialog } = useDialogs();
   const { runWithinLimit } = useTierLimit("pack");
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
   const packs = useAppSelector((state) => selectTripPacks(state, trip.id));
 
   function startNewPack(): void {
@@ -76,8 +76,7 @@ export function TripDetailScreen({ trip }: { trip: Trip }): ReactNode {
         keyExtractor={(pack) => pack.id}
         renderItem={({ item: pack }) => <PackCard pack={pack} />}
         ListHeaderComponent={header}
-        isRefreshing={isSyncing}
-        onRefresh={startSync}
+        {...refreshProps}
       />
       <BottomBar>
         <Button

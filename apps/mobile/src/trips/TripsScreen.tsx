@@ -13,7 +13,7 @@ import { SectionHeader } from "@/components/lists/SectionHeader";
 import { StateMessage } from "@/components/StateMessage";
 import { useAppSelector } from "@/store/hooks";
 import { FirstPullGate } from "@/sync/FirstPullGate";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { TripCard } from "./TripCard";
 import { selectTrips } from "./tripSelectors";
 import { useTodayDate } from "./useTodayDate";
@@ -28,7 +28,7 @@ export function TripsScreen(): ReactNode {
   const todayDate = useTodayDate();
   const trips = useAppSelector(selectTrips);
   const packCount = useAppSelector((state) => selectVisibleCount(state, "pack"));
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
 
   const upcomingTrips = trips.filter((trip) => trip.endDate >= todayDate).reverse();
   const pastTrips = trips.filter((trip) => trip.endDate < todayDate);
@@ -52,8 +52,7 @@ export function TripsScreen(): ReactNode {
               <TripCard trip={trip} todayDate={todayDate} />
             </>
           )}
-          isRefreshing={isSyncing}
-          onRefresh={startSync}
+          {...refreshProps}
         />
       ) : (
         <FirstPullGate>

@@ -2,7 +2,7 @@ import { formatWeight, getWeightParts } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "@/components/Card";
-import { HeroFigure } from "@/components/HeroFigure";
+import { HeroCard } from "@/components/HeroCard";
 import { Column } from "@/components/layout/Flex";
 import { Text } from "@/components/Text";
 import { joinDetails } from "@/lib/joinDetails";
@@ -40,35 +40,34 @@ export function SavingsSummaryCard({ suggestions, baseGrams }: SavingsSummaryCar
       />
     );
   }
-  return (
-    <Card hasContours>
-      <Column gap="xxs">
-        <Text variant="eyebrow" color="accent">
-          {t("weightSavings.couldSave")}
-        </Text>
-        <HeroFigure
-          label={t("weightSavings.couldSave")}
-          {...getWeightParts(confirmedGrams, unitSystem)}
-        />
-        <Text color="textMuted">
-          {joinDetails(
-            t("weightSavings.baseChange", {
-              before: baseWeight,
-              after: formatWeight(baseGrams - confirmedGrams, unitSystem),
-            }),
-            ownedGrams > 0 &&
-              t("weightSavings.withOwnedGear", { weight: formatWeight(ownedGrams, unitSystem) }),
-          )}
-        </Text>
-        {unconfirmedGrams > 0 && (
-          <Text variant="caption" color="warning">
-            {t("weightSavings.uncountedSavings", {
-              weight: formatWeight(unconfirmedGrams, unitSystem),
-            })}
-          </Text>
+
+  const details = (
+    <>
+      <Text color="textMuted">
+        {joinDetails(
+          t("weightSavings.baseChange", {
+            before: baseWeight,
+            after: formatWeight(baseGrams - confirmedGrams, unitSystem),
+          }),
+          ownedGrams > 0 &&
+            t("weightSavings.withOwnedGear", { weight: formatWeight(ownedGrams, unitSystem) }),
         )}
-      </Column>
-    </Card>
+      </Text>
+      {unconfirmedGrams > 0 && (
+        <Text variant="caption" color="warning">
+          {t("weightSavings.uncountedSavings", {
+            weight: formatWeight(unconfirmedGrams, unitSystem),
+          })}
+        </Text>
+      )}
+    </>
+  );
+  return (
+    <HeroCard
+      label={t("weightSavings.couldSave")}
+      {...getWeightParts(confirmedGrams, unitSystem)}
+      details={details}
+    />
   );
 }
 

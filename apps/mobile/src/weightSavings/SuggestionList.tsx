@@ -10,7 +10,7 @@ import { selectGearItems } from "@/gear/gearSelectors";
 import type { PackLine } from "@/packs/packSelectors";
 import { selectPackProfile } from "@/profiles/profileSelectors";
 import { useAppSelector } from "@/store/hooks";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { CatalogErrorCard } from "./CatalogErrorCard";
 import { findLighterAlternatives, type Suggestion } from "./findLighterAlternatives";
 import { HeaviestLines } from "./HeaviestLines";
@@ -37,7 +37,7 @@ function getEntryKey(entry: ListEntry): string {
 
 export function SuggestionList({ pack, lines }: { pack: Pack; lines: PackLine[] }): ReactNode {
   const { t } = useTranslation();
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
   const swapLine = useSwapLine();
   const catalogQuery = useFullCatalog();
   const products = catalogQuery.data ?? NO_PRODUCTS;
@@ -81,8 +81,7 @@ export function SuggestionList({ pack, lines }: { pack: Pack; lines: PackLine[] 
           {suggestions.length === 0 && <HeaviestLines lines={lines} />}
         </>
       }
-      isRefreshing={isSyncing}
-      onRefresh={startSync}
+      {...refreshProps}
     />
   );
 }

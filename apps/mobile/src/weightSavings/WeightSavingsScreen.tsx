@@ -1,14 +1,11 @@
 import { calculatePackTotals } from "@tareline/core";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
-import { Button } from "@/components/controls/Button";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
-import { StateMessage } from "@/components/StateMessage";
+import { EmptyPackMessage } from "@/packs/EmptyPackMessage";
 import { usePackLines } from "@/packs/usePackLines";
-import { FirstPullGate } from "@/sync/FirstPullGate";
 import { SuggestionList } from "./SuggestionList";
 
 export function WeightSavingsScreen({ pack }: { pack: Pack }): ReactNode {
@@ -20,19 +17,12 @@ export function WeightSavingsScreen({ pack }: { pack: Pack }): ReactNode {
       {calculatePackTotals(lines).baseGrams > 0 ? (
         <SuggestionList pack={pack} lines={lines} />
       ) : (
-        <FirstPullGate>
-          <StateMessage
-            icon="feather"
-            title={t("weightSavings.empty.title")}
-            message={t("weightSavings.empty.message")}
-          >
-            <Button
-              icon="plus"
-              label={t("packs.addGear")}
-              onPress={() => router.push(`/packs/${pack.id}/add-gear`)}
-            />
-          </StateMessage>
-        </FirstPullGate>
+        <EmptyPackMessage
+          packId={pack.id}
+          icon="feather"
+          title={t("weightSavings.empty.title")}
+          message={t("weightSavings.empty.message")}
+        />
       )}
     </Screen>
   );

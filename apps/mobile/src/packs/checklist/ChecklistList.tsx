@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { List } from "@/components/lists/List";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { StateMessage } from "@/components/StateMessage";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { ChecklistRow } from "./ChecklistRow";
 import { type ChecklistFilter, useChecklistEntries } from "./useChecklistEntries";
 import { useChecklistProgress } from "./useChecklistProgress";
@@ -18,7 +18,7 @@ export function ChecklistList({
 }): ReactNode {
   const { t } = useTranslation();
   const entries = useChecklistEntries(packId, filter);
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
 
   if (entries.length === 0) {
     return (
@@ -42,8 +42,7 @@ export function ChecklistList({
         )
       }
       scrollResetKey={filter}
-      isRefreshing={isSyncing}
-      onRefresh={startSync}
+      {...refreshProps}
     />
   );
 }

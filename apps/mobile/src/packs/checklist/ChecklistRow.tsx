@@ -1,10 +1,9 @@
 import { formatWeight, getLineGrams } from "@tareline/core";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { CheckMark } from "@/components/controls/CheckMark";
 import { ListRow } from "@/components/lists/ListRow";
-import { Tag } from "@/components/Tag";
 import { formatLineTitle, getGearSubtitle } from "@/gear/gearText";
+import { WishlistTag } from "@/gear/WishlistTag";
 import { playSelectionHaptic } from "@/lib/haptics";
 import { joinDetails } from "@/lib/joinDetails";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -13,7 +12,6 @@ import { selectUnitSystem } from "@/store/unitSystem";
 import { togglePacked } from "./checklistActions";
 
 export const ChecklistRow = memo(function ChecklistRow({ lineId }: { lineId: string }): ReactNode {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const unitSystem = useAppSelector(selectUnitSystem);
   const packItem = useAppSelector((state) => selectVisibleRecord(state, "packItem", lineId));
@@ -37,7 +35,7 @@ export const ChecklistRow = memo(function ChecklistRow({ lineId }: { lineId: str
       title={formatLineTitle(gearItem, qty)}
       titleColor={packed ? "textMuted" : "text"}
       subtitle={joinDetails(getGearSubtitle(gearItem), weight)}
-      tag={gearItem.isWishlist && <Tag label={t("gear.wishlist")} color="warning" />}
+      tag={gearItem.isWishlist && <WishlistTag />}
       onPress={handlePress}
     />
   );

@@ -11,10 +11,9 @@ import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
 import { Notice } from "@/components/Notice";
 import { useDialogs } from "@/components/overlays/useDialogs";
-import { StateMessage } from "@/components/StateMessage";
 import { navigateBack } from "@/lib/navigateBack";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { FirstPullGate } from "@/sync/FirstPullGate";
+import { EmptyPackMessage } from "../EmptyPackMessage";
 import { selectPackLines } from "../packSelectors";
 import { ChecklistFilterBar } from "./ChecklistFilterBar";
 import { ChecklistList } from "./ChecklistList";
@@ -70,15 +69,12 @@ export function ChecklistScreen({ pack }: { pack: Pack }): ReactNode {
           <CompletionBar packId={pack.id} onFinish={exitChecklistMode} />
         </>
       ) : (
-        <FirstPullGate>
-          <StateMessage
-            icon="format-list-checks"
-            title={t("checklist.empty.all.title")}
-            message={t("checklist.empty.all.message")}
-          >
-            <Button icon="plus" label={t("packs.addGear")} onPress={openAddGear} />
-          </StateMessage>
-        </FirstPullGate>
+        <EmptyPackMessage
+          packId={pack.id}
+          icon="format-list-checks"
+          title={t("checklist.empty.all.title")}
+          message={t("checklist.empty.all.message")}
+        />
       )}
     </Screen>
   );

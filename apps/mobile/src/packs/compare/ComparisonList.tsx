@@ -5,12 +5,12 @@ import { Column } from "@/components/layout/Flex";
 import { List } from "@/components/lists/List";
 import { SectionHeader } from "@/components/lists/SectionHeader";
 import { Notice } from "@/components/Notice";
-import { Tag } from "@/components/Tag";
 import { GearRow } from "@/gear/GearRow";
 import { formatLineTitle } from "@/gear/gearText";
+import { WishlistTag } from "@/gear/WishlistTag";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
-import { useManualSync } from "@/sync/useManualSync";
+import { usePullToSync } from "@/sync/usePullToSync";
 import { describeDifference } from "./compareText";
 import { buildDifferenceEntries, type DifferenceEntry } from "./differenceEntries";
 import { LightestPackCard } from "./LightestPackCard";
@@ -20,7 +20,7 @@ import { WeightTable } from "./WeightTable";
 export function ComparisonList({ rankedPacks }: { rankedPacks: RankedPack[] }): ReactNode {
   const { t } = useTranslation();
   const unitSystem = useAppSelector(selectUnitSystem);
-  const { isSyncing, startSync } = useManualSync();
+  const refreshProps = usePullToSync();
   const entries = useMemo(() => buildDifferenceEntries(rankedPacks), [rankedPacks]);
   const nonEmptyPacks = rankedPacks.filter(hasLines).map(({ pack }) => pack);
 
@@ -35,7 +35,7 @@ export function ComparisonList({ rankedPacks }: { rankedPacks: RankedPack[] }): 
         <GearRow
           gearItem={gearItem}
           title={formatLineTitle(gearItem, qty)}
-          tag={gearItem.isWishlist && <Tag label={t("gear.wishlist")} color="warning" />}
+          tag={gearItem.isWishlist && <WishlistTag />}
           value={formatWeight(getLineGrams(entry.line), unitSystem)}
         />
       );
@@ -67,8 +67,7 @@ export function ComparisonList({ rankedPacks }: { rankedPacks: RankedPack[] }): 
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
       ListHeaderComponent={header}
-      isRefreshing={isSyncing}
-      onRefresh={startSync}
+      {...refreshProps}
     />
   );
 }

@@ -1,16 +1,13 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
-import { Button } from "@/components/controls/Button";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
-import { StateMessage } from "@/components/StateMessage";
+import { EmptyPackMessage } from "@/packs/EmptyPackMessage";
 import { usePackLines } from "@/packs/usePackLines";
 import { useAppSelector } from "@/store/hooks";
 import { selectVisibleRecord } from "@/store/recordSelectors";
 import { selectUnitSystem } from "@/store/unitSystem";
-import { FirstPullGate } from "@/sync/FirstPullGate";
 import { CardExportBar } from "./CardExportBar";
 import { CardPreview } from "./CardPreview";
 import { buildCardContent } from "./cardContent";
@@ -31,19 +28,12 @@ export function SummaryCardScreen({ pack }: { pack: Pack }): ReactNode {
           <CardExportBar content={content} />
         </>
       ) : (
-        <FirstPullGate>
-          <StateMessage
-            icon="image-outline"
-            title={t("packs.empty.title")}
-            message={t("share.card.empty")}
-          >
-            <Button
-              icon="plus"
-              label={t("packs.addGear")}
-              onPress={() => router.push(`/packs/${pack.id}/add-gear`)}
-            />
-          </StateMessage>
-        </FirstPullGate>
+        <EmptyPackMessage
+          packId={pack.id}
+          icon="image-outline"
+          title={t("packs.empty.title")}
+          message={t("share.card.empty")}
+        />
       )}
     </Screen>
   );

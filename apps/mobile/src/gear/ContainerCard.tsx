@@ -12,7 +12,7 @@ import { selectUnitSystem } from "@/store/unitSystem";
 import { OverLimitTag } from "@/sync/OverLimitTag";
 import { spacing } from "@/theme/tokens";
 
-interface GearListCardProps {
+interface ContainerCardProps {
   record: Pack | Kit;
   details: string;
   grams: number;
@@ -23,7 +23,7 @@ interface GearListCardProps {
 }
 
 /** The card of a pack or kit in a list. `children` appear below its details. */
-export function GearListCard({
+export function ContainerCard({
   record,
   details,
   grams,
@@ -31,7 +31,7 @@ export function GearListCard({
   categoryWeights,
   onPress,
   children,
-}: PropsWithChildren<GearListCardProps>): ReactNode {
+}: PropsWithChildren<ContainerCardProps>): ReactNode {
   const unitSystem = useAppSelector(selectUnitSystem);
   return (
     <SpringTouchable onPress={onPress} style={styles.card}>
