@@ -1,5 +1,4 @@
 import Constants from "expo-constants";
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppMark } from "@/components/AppMark";
@@ -12,6 +11,7 @@ import { TopBar } from "@/components/layout/TopBar";
 import { MenuRow, type MenuRowProps } from "@/components/lists/MenuRow";
 import { RowGroup } from "@/components/lists/RowGroup";
 import { Text } from "@/components/Text";
+import { useOpenWebPage } from "@/components/useOpenWebPage";
 import { useServices } from "@/services/ServicesContext";
 import { colors, sizes } from "@/theme/tokens";
 import { DatasetSection } from "./DatasetSection";
@@ -61,8 +61,9 @@ export function AboutScreen(): ReactNode {
 }
 
 function LinkRow({ url, ...props }: MenuRowProps & { url: string }): ReactNode {
+  const openWebPage = useOpenWebPage();
   return (
-    <MenuRow role="link" onPress={() => openBrowserAsync(url)} {...props}>
+    <MenuRow role="link" onPress={() => openWebPage(url)} {...props}>
       <Icon name="open-in-new" color={colors.textMuted} size={sizes.smallIcon} />
     </MenuRow>
   );

@@ -1,10 +1,10 @@
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Touchable, type TouchableProps } from "@/components/controls/Touchable";
 import { Row } from "@/components/layout/Flex";
 import { Text } from "@/components/Text";
+import { useOpenWebPage } from "@/components/useOpenWebPage";
 import { useServices } from "@/services/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsOffline } from "@/sync/syncSelectors";
@@ -17,6 +17,7 @@ const LEGAL_PAGES = ["terms", "privacy"] as const;
 export function UpgradeLinks({ activeRequest, startRequest }: PurchaseFlow): ReactNode {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
+  const openWebPage = useOpenWebPage();
   const isPro = useIsPro();
   const isOffline = useAppSelector(selectIsOffline);
   return (
@@ -33,7 +34,7 @@ export function UpgradeLinks({ activeRequest, startRequest }: PurchaseFlow): Rea
           key={page}
           role="link"
           label={t(`billing.pages.${page}`)}
-          onPress={() => openBrowserAsync(`${apiUrl}/${page}`)}
+          onPress={() => openWebPage(`${apiUrl}/${page}`)}
         />
       ))}
     </Row>

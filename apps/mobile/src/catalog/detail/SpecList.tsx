@@ -1,15 +1,13 @@
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { getErrorMessage } from "@/api/errorMessage";
 import type { CatalogProduct } from "@/api/schema.generated";
 import { Touchable } from "@/components/controls/Touchable";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/layout/Flex";
 import { RowGroup } from "@/components/lists/RowGroup";
-import { useToast } from "@/components/overlays/ToastProvider";
 import { Text } from "@/components/Text";
+import { useOpenWebPage } from "@/components/useOpenWebPage";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { colors, sizes, spacing } from "@/theme/tokens";
@@ -34,14 +32,9 @@ export function SpecList({ product }: { product: CatalogProduct }): ReactNode {
 
 function ManufacturerLink({ url }: { url: string }): ReactNode {
   const { t } = useTranslation();
-  const showToast = useToast();
-
-  function openPage(): void {
-    openBrowserAsync(url).catch((error) => showToast({ message: getErrorMessage(error) }));
-  }
-
+  const openWebPage = useOpenWebPage();
   return (
-    <Touchable role="link" onPress={openPage}>
+    <Touchable role="link" onPress={() => openWebPage(url)}>
       <Row isJustified style={styles.row}>
         <Text variant="bodyStrong" color="accent">
           {t("catalog.manufacturerPage")}
