@@ -9,8 +9,9 @@ async function tickThreeItems(page, account) {
   await account.pushRecords(...records);
   await account.openApp(page, `/packs/${pack.id}`);
   await pressButton(page, "Checklist");
-  for (const name of ["Solo Mid tent", "Stakes", "Pillow"])
+  for (const name of ["Solo Mid tent", "Stakes", "Pillow"]) {
     await page.getByRole("checkbox", { name }).click();
+  }
   return pack;
 }
 

@@ -34,8 +34,9 @@ test("acceptance 7: a kit adds two lines and raises one quantity", async ({ page
 
   await expect(page.getByText("Added 2 items. Raised 1 quantity.")).toBeVisible();
   await expect(page.getByRole("button", { name: /^Quantity/ })).toHaveCount(3);
-  for (const name of ["Quantity 1, Pot", "Quantity 1, Spork", "Quantity 2, Stove"])
+  for (const name of ["Quantity 1, Pot", "Quantity 1, Spork", "Quantity 2, Stove"]) {
     await expect(page.getByRole("button", { name })).toBeVisible();
+  }
 });
 
 test("a double tap inserts a kit once", async ({ page, account }) => {

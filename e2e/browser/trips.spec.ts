@@ -17,8 +17,9 @@ test("acceptance 2: a pack shows its total, worn and base weight", async ({ page
   await pressButton(page, "Add pack");
   await pressButton(page, "Create pack");
   await pressButton(page, "Add gear");
-  for (const name of ["Tent", "Jacket", "Meals"])
+  for (const name of ["Tent", "Jacket", "Meals"]) {
     await page.getByRole("checkbox", { name }).click();
+  }
   await pressButton(page, "Add 3 items");
 
   await page.getByRole("checkbox", { name: "Worn: Jacket" }).click();

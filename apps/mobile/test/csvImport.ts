@@ -32,7 +32,7 @@ export function previewCsv(content, options = {}, closetItems = []) {
 export function importCsv(content, { closetItems = [], ...draftOptions } = {}) {
   return buildDrafts(previewCsv(content, {}, closetItems).itemRows ?? [], {
     generateId: () => crypto.randomUUID(),
-    today: "2027-07-01",
+    todayDate: "2027-07-01",
     defaultCurrency: "USD",
     fileName: "gear.csv",
     shouldCreatePack: false,

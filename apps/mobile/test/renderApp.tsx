@@ -63,7 +63,8 @@ export function pressButton(name) {
 }
 
 export async function fillFields(valuesByLabel) {
-  for (const [label, text] of Object.entries(valuesByLabel))
+  for (const [label, text] of Object.entries(valuesByLabel)) {
     fireEvent.changeText(screen.getByLabelText(label), text);
+  }
   await advanceTime();
 }

@@ -60,8 +60,9 @@ export function OfferForm({ isBusy, onSubmit }: OfferFormProps): ReactNode {
   }
 
   const selectedOffer = offers.find((offer) => offer.id === selectedOfferId) ?? offers[0];
-  if (!selectedOffer)
+  if (!selectedOffer) {
     return <Notice icon="clock-outline" color="textSecondary" message={t("billing.offers.none")} />;
+  }
   return (
     <>
       <Row gap="md" role="radiogroup" aria-label={t("billing.offers.label")}>

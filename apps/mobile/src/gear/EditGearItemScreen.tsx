@@ -10,7 +10,7 @@ import { navigateBack } from "@/lib/navigateBack";
 import { useAppDispatch, useAppSelector, useFormUnitSystem } from "@/store/hooks";
 import { updateRecord } from "@/store/recordActions";
 import { GearItemForm } from "./form/GearItemForm";
-import { type GearItemFields, toGearItemInputs } from "./form/gearItemSchema";
+import { type GearItemValues, toGearItemInputs } from "./form/gearItemSchema";
 import { GearUsageList } from "./GearUsageList";
 import { deleteGearItem } from "./gearActions";
 import { selectGearUsages } from "./gearSelectors";
@@ -22,7 +22,7 @@ export function EditGearItemScreen({ gearItem }: { gearItem: GearItem }): ReactN
   const unitSystem = useFormUnitSystem();
   const usages = useAppSelector((state) => selectGearUsages(state, gearItem.id));
 
-  function saveChanges(_values: GearItemFields, changedValues: Partial<GearItemFields>): void {
+  function saveChanges(_values: GearItemValues, changedValues: Partial<GearItemValues>): void {
     dispatch(updateRecord("gearItem", gearItem.id, changedValues));
     navigateBack();
   }

@@ -8,7 +8,7 @@ import { navigateBack } from "@/lib/navigateBack";
 import { useAppDispatch } from "@/store/hooks";
 import { createRecord } from "@/store/recordActions";
 import { GearItemForm } from "./form/GearItemForm";
-import type { GearItemFields, GearItemInputs } from "./form/gearItemSchema";
+import type { GearItemInputs, GearItemValues } from "./form/gearItemSchema";
 
 export function NewGearItemScreen({
   onCreated,
@@ -32,7 +32,7 @@ export function NewGearItemScreen({
     notes: "",
   };
 
-  function createGearItem(values: GearItemFields): void {
+  function createGearItem(values: GearItemValues): void {
     const gearItemId = dispatch(createRecord({ type: "gearItem", ...values }));
     onCreated?.(gearItemId);
     navigateBack();

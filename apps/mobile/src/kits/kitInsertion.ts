@@ -1,5 +1,4 @@
 import { RANGES } from "@tareline/core";
-import { i18n } from "@/i18n";
 import { buildPackItemDraft } from "@/packs/lineActions";
 import { selectPackLines } from "@/packs/packSelectors";
 import { saveRecords } from "@/store/recordActions";
@@ -10,7 +9,7 @@ import { selectKitLines } from "./kitSelectors";
 
 type PackItemDraft = RecordDraft<"packItem">;
 
-interface InsertionResult {
+export interface InsertionResult {
   addedCount: number;
   raisedCount: number;
   /** Count of lines whose `qty` would have exceeded the maximum. */
@@ -45,8 +44,9 @@ export function insertKits(
     }
     for (const id of gearItemIds) {
       const gearItem = selectVisibleRecord(state, "gearItem", id);
-      if (gearItem && !nextByGearId.has(id))
+      if (gearItem && !nextByGearId.has(id)) {
         nextByGearId.set(id, buildPackItemDraft(packId, gearItem));
+      }
     }
 
     const drafts = [...nextByGearId.values()].filter(
@@ -64,18 +64,4 @@ export function insertKits(
       ),
     };
   };
-}
-
-export function describeInsertion({
-  addedCount,
-  raisedCount,
-  clampedCount,
-}: InsertionResult): string {
-  const sentences = [
-    addedCount > 0 && i18n.t("kits.insertion.added", { count: addedCount }),
-    raisedCount > 0 && i18n.t("kits.insertion.raised", { count: raisedCount }),
-    clampedCount > 0 &&
-      i18n.t("kits.insertion.clamped", { count: clampedCount, max: RANGES.qty.max }),
-  ];
-  return sentences.filter(Boolean).join(" ") || i18n.t("kits.emptyKit.title");
 }

@@ -24,8 +24,9 @@ interface ShareLinkControls {
 async function sharePack({ api, store, syncEngine }: Account, packId: string): Promise<ShareState> {
   const hasSynced = await syncEngine.syncRecords();
   if (!hasSynced) return { status: "offline" };
-  if (selectIsOverLimit(store.getState(), { type: "pack", id: packId }))
+  if (selectIsOverLimit(store.getState(), { type: "pack", id: packId })) {
     return { status: "overLimit" };
+  }
   const { url } = await ensureShareLink(api, packId);
   return { status: "shared", url };
 }

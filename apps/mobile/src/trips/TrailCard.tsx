@@ -1,10 +1,4 @@
-import {
-  formatMeasurement,
-  formatNumber,
-  getDisplayValue,
-  type Measurement,
-  type TrailField,
-} from "@tareline/core";
+import { formatMeasurement, type Measurement, type TrailField } from "@tareline/core";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,6 +12,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { DailyDistanceNotice } from "@/trails/DailyDistanceNotice";
 import { TrailLookupControl } from "@/trails/TrailLookupControl";
+import { formatTemperatureRange } from "./tripText";
 
 export function TrailCard({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
@@ -25,17 +20,6 @@ export function TrailCard({ trip }: { trip: Trip }): ReactNode {
 
   function formatValue(measurement: Measurement, metricValue: number | null): string | null {
     return metricValue === null ? null : formatMeasurement(measurement, metricValue, unitSystem);
-  }
-
-  function formatTemperatures(): string | null {
-    const max = formatValue("temperature", trip.tempMaxC);
-    if (trip.tempMinC === null) return max && t("trips.temperatureUpTo", { max });
-    if (max === null)
-      return t("trips.temperatureFrom", {
-        min: formatMeasurement("temperature", trip.tempMinC, unitSystem),
-      });
-    const min = formatNumber(getDisplayValue("temperature", trip.tempMinC, unitSystem));
-    return t("trips.temperatureRange", { min, max });
   }
 
   function isAutoFilled(fields: TrailField[]): boolean {
@@ -53,6 +37,11 @@ export function TrailCard({ trip }: { trip: Trip }): ReactNode {
     );
   }
 
+  const distance = formatValue("distance", trip.distanceKm);
+  const gain = formatValue("elevation", trip.elevationGainM);
+  const terrain = trip.terrain && t(`trips.terrains.${trip.terrain}`);
+  const temperatures = formatTemperatureRange(trip, unitSystem);
+
   return (
     <Card hasContours>
       <Column gap="xs">
@@ -69,23 +58,12 @@ export function TrailCard({ trip }: { trip: Trip }): ReactNode {
       >
         <Column gap="sm">
           <Row isWrapping>
-            {renderTile(t("trips.fields.distanceKm"), formatValue("distance", trip.distanceKm), [
-              "distanceKm",
-            ])}
-            {renderTile(t("trips.tiles.gain"), formatValue("elevation", trip.elevationGainM), [
-              "elevationGainM",
-            ])}
+            {renderTile(t("trips.fields.distanceKm"), distance, ["distanceKm"])}
+            {renderTile(t("trips.tiles.gain"), gain, ["elevationGainM"])}
           </Row>
           <Row isWrapping>
-            {renderTile(
-              t("trips.fields.terrain"),
-              trip.terrain && t(`trips.terrains.${trip.terrain}`),
-              ["terrain"],
-            )}
-            {renderTile(t("trips.tiles.temperature"), formatTemperatures(), [
-              "tempMinC",
-              "tempMaxC",
-            ])}
+            {renderTile(t("trips.fields.terrain"), terrain, ["terrain"])}
+            {renderTile(t("trips.tiles.temperature"), temperatures, ["tempMinC", "tempMaxC"])}
             {renderTile(t("trips.fields.pace"), t(`trips.paces.${trip.pace}`), [])}
           </Row>
         </Column>

@@ -27,8 +27,9 @@ export function formatDateRange(
 ): string {
   const start = parseISO(startDate);
   const end = parseISO(endDate);
-  if (!isSameYear(start, end))
+  if (!isSameYear(start, end)) {
     return `${format(start, "MMM d, yyyy")} – ${format(end, "MMM d, yyyy")}`;
+  }
 
   const yearSuffix = isSameYear(start, parseISO(todayDate)) ? "" : format(start, ", yyyy");
   if (startDate === endDate) return format(start, "MMM d") + yearSuffix;

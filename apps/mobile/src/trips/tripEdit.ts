@@ -45,9 +45,11 @@ export function completeTripChanges(trip: RecordFields<"trip">, changes: TripCha
   const autoFilled: TrailField[] = [];
   for (const field of trip.autoFilled) {
     if (field in changes) continue;
-    if (hasNewTrail || (hasNewDates && TEMPERATURE_FIELDS.includes(field)))
+    if (hasNewTrail || (hasNewDates && TEMPERATURE_FIELDS.includes(field))) {
       clearedValues[field] = null;
-    else autoFilled.push(field);
+    } else {
+      autoFilled.push(field);
+    }
   }
   return { ...changes, ...clearedValues, autoFilled };
 }

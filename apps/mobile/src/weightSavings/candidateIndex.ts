@@ -13,8 +13,9 @@ export function isExemptCategory({ category }: GearItem): boolean {
 
 function indexByType(candidates: readonly ComparableGear[]): CandidateIndex {
   const index = groupBy(candidates, (candidate) => candidate.productType);
-  for (const group of index.values())
+  for (const group of index.values()) {
     group.sort((left, right) => left.record.weightGrams - right.record.weightGrams);
+  }
   return index;
 }
 

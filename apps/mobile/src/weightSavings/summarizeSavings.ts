@@ -12,8 +12,9 @@ interface SavingsSummary {
 /** Counts each line once, with its largest saving. */
 function sumSavings(suggestions: readonly Suggestion[]): number {
   const gramsByLineId = new Map<string, number>();
-  for (const { line, savedGrams } of suggestions)
+  for (const { line, savedGrams } of suggestions) {
     gramsByLineId.set(line.id, Math.max(savedGrams, gramsByLineId.get(line.id) ?? 0));
+  }
   return sumBy([...gramsByLineId.values()], (grams) => grams);
 }
 

@@ -38,7 +38,7 @@ export const ProductRow = memo(function ProductRow({
   const gearItem = useAppSelector((state) => selectProductGearItem(state, product));
   const addToList = useAddProduct(product);
   const comparison = weightStat && compareWithMedian(product.weightGrams, weightStat.medianGrams);
-  const showsType = !isTypeFiltered && !isCompact && !gearItem;
+  const isTypeVisible = !isTypeFiltered && !isCompact && !gearItem;
 
   return (
     <Row gap="md" style={styles.row}>
@@ -47,7 +47,7 @@ export const ProductRow = memo(function ProductRow({
           title={product.product}
           subtitle={joinDetails(
             product.brand,
-            showsType && getProductTypeLabel(product.productType),
+            isTypeVisible && getProductTypeLabel(product.productType),
           )}
           tag={gearItem && <GearListTag gearItem={gearItem} />}
           hasDivider={false}

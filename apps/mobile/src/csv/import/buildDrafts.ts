@@ -11,7 +11,7 @@ import type { ImportItem, ItemRow } from "./types";
 interface DraftOptions {
   generateId: () => string;
   /** The trip's date, as `YYYY-MM-DD`. */
-  today: string;
+  todayDate: string;
   /** The code for the prices whose currency the file does not name. */
   defaultCurrency: string;
   /** The file name, which the trip and the pack are named after. */
@@ -80,7 +80,7 @@ export function buildDrafts(itemRows: readonly ItemRow[], options: DraftOptions)
     .map((entry) => buildGearDraft(entry.gearItemId, entry.item, options.defaultCurrency));
   if (!options.shouldCreatePack) return gearDrafts;
 
-  const trip = buildTripDraft(generateId(), getPackName(options.fileName), options.today);
+  const trip = buildTripDraft(generateId(), getPackName(options.fileName), options.todayDate);
   const pack = buildPackDraft(generateId(), trip);
   const lineDrafts = entries
     .filter((entry) => entry.item.qty > 0)

@@ -156,9 +156,9 @@ it("matches a name that joins brand and product, as in a pack's export", () => {
   expect(rows).toMatchObject([{ status: "inCloset" }]);
 });
 
-it("moves an unticked row from the totals to the skipped rows", () => {
+it("moves an unchecked row from the totals to the skipped rows", () => {
   expect(summarizePreview(previewCsv("name,g\nTent,900\nPot,80"), new Set([2]))).toMatchObject({
-    skippedRows: [{ rowNumber: 2, reason: { code: "unticked" } }],
+    skippedRows: [{ rowNumber: 2, reason: { code: "unchecked" } }],
     counts: { ready: 1, skipped: 1 },
     totals: { totalGrams: 80 },
   });

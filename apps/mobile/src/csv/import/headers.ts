@@ -40,8 +40,9 @@ function findSynonym(header: string): Synonym | undefined {
     (word) => !HEADER_FILLER_WORDS.has(word) && !parseWeightUnit(word) && !parseCurrency(word),
   );
   // "Weight per unit" is "unit weight", and "Unit of weight" is "weight unit".
-  if (allWords.includes("per") || allWords.includes("of") || /\/\s*unit/i.test(header))
+  if (allWords.includes("per") || allWords.includes("of") || /\/\s*unit/i.test(header)) {
     words.reverse();
+  }
   return SYNONYMS.get(words.join(" ")) ?? SYNONYMS.get(words.reverse().join(" "));
 }
 

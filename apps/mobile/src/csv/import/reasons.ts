@@ -18,7 +18,7 @@ export type SkipReason =
         | "sectionHeading"
         | "repeatedHeader"
         | "extraCells"
-        | "unticked";
+        | "unchecked";
     }
   | {
       code:

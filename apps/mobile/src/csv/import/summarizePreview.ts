@@ -15,14 +15,14 @@ export interface ImportSummary {
 /** Applies the user's selection to `preview`, without parsing again. */
 export function summarizePreview(
   preview: ImportPreview,
-  untickedRowNumbers: ReadonlySet<number> = new Set(),
+  uncheckedRowNumbers: ReadonlySet<number> = new Set(),
 ): ImportSummary {
   const itemRows: ItemRow[] = [];
   const skippedRows: SkippedRow[] = [];
   for (const row of preview.rows) {
     if (row.status === "skipped") skippedRows.push(row);
-    else if (untickedRowNumbers.has(row.rowNumber)) {
-      skippedRows.push(skipRow(row, { code: "unticked" }));
+    else if (uncheckedRowNumbers.has(row.rowNumber)) {
+      skippedRows.push(skipRow(row, { code: "unchecked" }));
     } else itemRows.push(row);
   }
   const counts = { ready: 0, adjusted: 0, inCloset: 0, skipped: skippedRows.length };

@@ -75,7 +75,7 @@ describe("the preview", () => {
     expect(screen.getByRole("checkbox")).toHaveTextContent(/Row 4.*A quantity of 1.5 becomes/);
   });
 
-  it("omits an unticked row", async () => {
+  it("omits an unchecked row", async () => {
     const { memoryApi } = await renderImport(GEAR_LIST);
 
     await pressControl("checkbox", /Tent/);

@@ -21,7 +21,7 @@ const INFORMATIONAL_CODES: readonly SkipReason["code"][] = [
   "totalsRow",
   "sectionHeading",
   "repeatedHeader",
-  "unticked",
+  "unchecked",
 ];
 
 export const SkippedListRow = memo(function SkippedListRow({

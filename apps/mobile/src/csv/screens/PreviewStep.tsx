@@ -22,11 +22,11 @@ export function PreviewStep({ session, onImport }: PreviewStepProps): ReactNode 
   const { t } = useTranslation();
   const { preview, changeOptions } = session;
   const selection = useImportSelection(session, onImport);
-  const { summary, untickedRowNumbers, toggleRow } = selection;
+  const { summary, uncheckedRowNumbers, toggleRow } = selection;
   const [filter, setFilter] = useState<RowFilter>("all");
   const rows = useMemo(
-    () => filterRows(preview.rows, filter, untickedRowNumbers),
-    [preview.rows, filter, untickedRowNumbers],
+    () => filterRows(preview.rows, filter, uncheckedRowNumbers),
+    [preview.rows, filter, uncheckedRowNumbers],
   );
 
   if (preview.question) {
@@ -53,7 +53,7 @@ export function PreviewStep({ session, onImport }: PreviewStepProps): ReactNode 
           ) : (
             <ItemListRow
               row={row}
-              isChecked={!untickedRowNumbers.has(row.rowNumber)}
+              isChecked={!uncheckedRowNumbers.has(row.rowNumber)}
               onToggle={toggleRow}
             />
           )

@@ -18,14 +18,14 @@ export function countRows(counts: ImportSummary["counts"], filter: RowFilter): n
   return sumBy(STATUSES_BY_FILTER[filter], (status) => counts[status]);
 }
 
-/** Returns the rows of `filter`. An unticked row keeps its position, and is also listed as skipped. */
+/** Returns the rows of `filter`. An unchecked row keeps its position, and is also listed as skipped. */
 export function filterRows(
   rows: readonly PreviewRow[],
   filter: RowFilter,
-  untickedRowNumbers: ReadonlySet<number>,
+  uncheckedRowNumbers: ReadonlySet<number>,
 ): PreviewRow[] {
   if (filter === "skipped") {
-    return rows.filter((row) => row.status === "skipped" || untickedRowNumbers.has(row.rowNumber));
+    return rows.filter((row) => row.status === "skipped" || uncheckedRowNumbers.has(row.rowNumber));
   }
   return STATUSES_BY_FILTER[filter].flatMap((status) =>
     rows.filter((row) => row.status === status),

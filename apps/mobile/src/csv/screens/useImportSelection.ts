@@ -18,7 +18,7 @@ export interface ImportResult {
 
 export interface ImportSelection {
   summary: ImportSummary;
-  untickedRowNumbers: ReadonlySet<number>;
+  uncheckedRowNumbers: ReadonlySet<number>;
   shouldCreatePack: boolean;
   isPackLimitReached: boolean;
   toggleRow(rowNumber: number): void;
@@ -35,19 +35,19 @@ export function useImportSelection(
   const dispatch = useAppDispatch();
   const { generateId } = useServices();
   const { isLimitReached, runWithinLimit } = useTierLimit("pack");
-  const [untickedRowNumbers, setUntickedRowNumbers] = useState<ReadonlySet<number>>(new Set());
+  const [uncheckedRowNumbers, setUncheckedRowNumbers] = useState<ReadonlySet<number>>(new Set());
   const [isPackRequested, setIsPackRequested] = useState(true);
   const hasImportedRef = useRef(false);
 
   const shouldCreatePack = preview.canCreatePack && isPackRequested && !isLimitReached;
   const summary = useMemo(
-    () => summarizePreview(preview, untickedRowNumbers),
-    [preview, untickedRowNumbers],
+    () => summarizePreview(preview, uncheckedRowNumbers),
+    [preview, uncheckedRowNumbers],
   );
 
   const toggleRow = useCallback((rowNumber: number) => {
     playSelectionHaptic();
-    setUntickedRowNumbers((previous) => {
+    setUncheckedRowNumbers((previous) => {
       const rowNumbers = new Set(previous);
       if (rowNumbers.has(rowNumber)) rowNumbers.delete(rowNumber);
       else rowNumbers.add(rowNumber);
@@ -60,7 +60,7 @@ export function useImportSelection(
     hasImportedRef.current = true;
     const drafts = buildDrafts(summary.itemRows, {
       generateId,
-      today: getTodayDate(),
+      todayDate: getTodayDate(),
       defaultCurrency: getDefaultCurrency(),
       fileName,
       shouldCreatePack,
@@ -71,7 +71,7 @@ export function useImportSelection(
 
   return {
     summary,
-    untickedRowNumbers,
+    uncheckedRowNumbers,
     shouldCreatePack,
     isPackLimitReached: isLimitReached,
     toggleRow,

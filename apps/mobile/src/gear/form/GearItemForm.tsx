@@ -13,8 +13,8 @@ import { RowGroup } from "@/components/lists/RowGroup";
 import { useFormUnitSystem } from "@/store/hooks";
 import {
   buildGearItemSchema,
-  type GearItemFields,
   type GearItemInputs,
+  type GearItemValues,
   WEIGHT_INPUT_UNITS,
 } from "./gearItemSchema";
 import { PriceField } from "./PriceField";
@@ -22,7 +22,7 @@ import { useCatalogFill } from "./useCatalogFill";
 
 interface GearItemFormProps {
   defaultValues: GearItemInputs;
-  onSave(values: GearItemFields, changedValues: Partial<GearItemFields>): void;
+  onSave(values: GearItemValues, changedValues: Partial<GearItemValues>): void;
 }
 
 export function GearItemForm({
@@ -39,7 +39,7 @@ export function GearItemForm({
     onSave: saveValues,
   });
 
-  function saveValues(values: GearItemFields, changedValues: Partial<GearItemFields>): void {
+  function saveValues(values: GearItemValues, changedValues: Partial<GearItemValues>): void {
     const overrides = getFieldOverrides(form.getValues());
     onSave({ ...values, ...overrides }, { ...changedValues, ...overrides });
   }

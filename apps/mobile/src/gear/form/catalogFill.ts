@@ -1,12 +1,12 @@
 import { foldText, type UnitSystem } from "@tareline/core";
-import { type GearItemFields, type GearItemInputs, toGearItemInputs } from "./gearItemSchema";
+import { type GearItemInputs, type GearItemValues, toGearItemInputs } from "./gearItemSchema";
 
 interface FillOptions {
   inputs: GearItemInputs;
   /** The fields of the selected product. */
-  fill: GearItemFields;
+  fill: GearItemValues;
   /** The fields of the product that this form was filled from before. */
-  previousFill: GearItemFields | null;
+  previousFill: GearItemValues | null;
   unitSystem: UnitSystem;
 }
 

@@ -23,10 +23,10 @@ import { i18n } from "@/i18n";
 import type { RecordFields } from "@/store/records";
 import { CENTS_PER_UNIT, formatPriceAmount } from "../prices";
 
-export type GearItemFields = RecordFields<"gearItem">;
+export type GearItemValues = RecordFields<"gearItem">;
 
 export interface GearItemInputs
-  extends Omit<GearItemFields, "weightGrams" | "priceCents" | "notes"> {
+  extends Omit<GearItemValues, "weightGrams" | "priceCents" | "notes"> {
   /** In the unit of `WEIGHT_INPUT_UNITS`, unless the text names another. */
   weightGrams: string;
   /** In major units. */
@@ -34,7 +34,7 @@ export interface GearItemInputs
   notes: string;
 }
 
-export type GearItemFormState = UseFormReturn<GearItemInputs, unknown, GearItemFields>;
+export type GearItemFormState = UseFormReturn<GearItemInputs, unknown, GearItemValues>;
 
 export const WEIGHT_INPUT_UNITS = { metric: "g", imperial: "oz" } as const;
 
@@ -42,7 +42,7 @@ function formatWeightInput(grams: number, unitSystem: UnitSystem): string {
   return String(roundTo(grams / GRAMS_PER_UNIT[WEIGHT_INPUT_UNITS[unitSystem]], 2));
 }
 
-export function toGearItemInputs(fields: GearItemFields, unitSystem: UnitSystem): GearItemInputs {
+export function toGearItemInputs(fields: GearItemValues, unitSystem: UnitSystem): GearItemInputs {
   return {
     ...fields,
     weightGrams: formatWeightInput(fields.weightGrams, unitSystem),
@@ -74,7 +74,7 @@ function parsePriceCents(text: string): number | null {
 
 export function buildGearItemSchema(
   unitSystem: UnitSystem,
-): z.ZodType<GearItemFields, GearItemInputs> {
+): z.ZodType<GearItemValues, GearItemInputs> {
   const priceError = i18n.t("gear.errors.price", {
     max: formatNumber(RANGES.priceCents.max / CENTS_PER_UNIT),
   });

@@ -6,9 +6,9 @@ import { useInitialValue } from "@/lib/useInitialValue";
 import { getFullName } from "../gearText";
 import { applyFill, isDifferentProduct } from "./catalogFill";
 import {
-  type GearItemFields,
   type GearItemFormState,
   type GearItemInputs,
+  type GearItemValues,
   toGearItemInputs,
 } from "./gearItemSchema";
 
@@ -16,12 +16,12 @@ interface CatalogFill {
   /** Opens the product picker, and fills `form` with the selection. */
   startFill(form: GearItemFormState): void;
   /** Returns the fields to save in place of those parsed from `inputs`. */
-  getFieldOverrides(inputs: GearItemInputs): Partial<GearItemFields>;
+  getFieldOverrides(inputs: GearItemInputs): Partial<GearItemValues>;
 }
 
 export function useCatalogFill(defaultValues: GearItemInputs, unitSystem: UnitSystem): CatalogFill {
   const initialInputs = useInitialValue(defaultValues);
-  const [lastFill, setLastFill] = useState<GearItemFields | null>(null);
+  const [lastFill, setLastFill] = useState<GearItemValues | null>(null);
 
   function startFill(form: GearItemFormState): void {
     const inputs = form.getValues();
@@ -34,9 +34,9 @@ export function useCatalogFill(defaultValues: GearItemInputs, unitSystem: UnitSy
     });
   }
 
-  function getFieldOverrides(inputs: GearItemInputs): Partial<GearItemFields> {
+  function getFieldOverrides(inputs: GearItemInputs): Partial<GearItemValues> {
     const linkedInputs = lastFill ? toGearItemInputs(lastFill, unitSystem) : initialInputs;
-    const overrides: Partial<GearItemFields> = {};
+    const overrides: Partial<GearItemValues> = {};
     // The field shows rounded ounces, which do not convert back to the product's exact grams.
     if (lastFill && inputs.weightGrams === linkedInputs.weightGrams) {
       overrides.weightGrams = lastFill.weightGrams;

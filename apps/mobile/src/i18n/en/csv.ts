@@ -146,7 +146,7 @@ export const csv = {
     sectionHeading: "A heading, not an item",
     repeatedHeader: "Column names, not an item",
     extraCells: "More cells than there are columns. Put quotes around values with a comma in them",
-    unticked: "You left this row out",
+    unchecked: "You left this row out",
     unreadableWeight: "Can’t read the weight “{{text}}”",
     negativeWeight: "The weight “{{text}}” is below zero",
     weightTooLarge: "The weight “{{text}}” is over 50 kg (110 lb)",

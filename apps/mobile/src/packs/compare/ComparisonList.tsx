@@ -11,7 +11,7 @@ import { WishlistTag } from "@/gear/WishlistTag";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { usePullToSync } from "@/sync/usePullToSync";
-import { describeDifference } from "./compareText";
+import { describeDifference } from "./comparisonText";
 import { buildDifferenceEntries, type DifferenceEntry } from "./differenceEntries";
 import { LightestPackCard } from "./LightestPackCard";
 import { hasLines, type RankedPack } from "./packRanking";

@@ -7,7 +7,7 @@ import { Text } from "@/components/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { spacing } from "@/theme/tokens";
-import { formatPackNames } from "./compareText";
+import { formatPackNames } from "./comparisonText";
 import { findLightestPacks, type RankedPack } from "./packRanking";
 
 export function LightestPackCard({ rankedPacks }: { rankedPacks: RankedPack[] }): ReactNode {

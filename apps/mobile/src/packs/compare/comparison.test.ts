@@ -1,5 +1,5 @@
 import { buildGearItem, buildPack, buildPackItem, buildTrip } from "@tareline/core/test";
-import { describeDifference, formatPackNames } from "./compareText";
+import { describeDifference, formatPackNames } from "./comparisonText";
 import { findItemDifferences } from "./itemDifferences";
 import { findLightestPacks, rankPacks } from "./packRanking";
 import { buildWeightRows } from "./weightRows";

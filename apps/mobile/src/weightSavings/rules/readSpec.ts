@@ -9,7 +9,7 @@ interface SpecNotation {
   isInferred?: boolean;
 }
 
-const LITRES_PER_FLUID_OUNCE = 0.02957;
+const LITERS_PER_FLUID_OUNCE = 0.02957;
 
 const NOTATIONS: Record<NumericSpec, SpecNotation[]> = {
   capacityPersons: [
@@ -32,7 +32,7 @@ const NOTATIONS: Record<NumericSpec, SpecNotation[]> = {
     { pattern: /\b(\d[\d,]*) ?ml\b/i, convertValue: (value) => value / 1000 },
     {
       pattern: /[\s(](\d\d) ?(?:fl )?oz\b/i,
-      convertValue: (value) => value * LITRES_PER_FLUID_OUNCE,
+      convertValue: (value) => value * LITERS_PER_FLUID_OUNCE,
       isInferred: true,
     },
     { pattern: /\s([1-9]\d)\b(?! ?(?:g|cm|mm)\b)/i, isInferred: true },

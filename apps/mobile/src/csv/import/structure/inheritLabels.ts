@@ -20,8 +20,9 @@ function hasRepeatedLabels(rows: readonly PreviewRow[]): boolean {
 function scoreLabel(row: PreviewRow): number {
   const labelCategory = parseCategoryLabel(row.categoryLabel);
   const nameCategory = classifyProduct(row.title)?.category;
-  if (!labelCategory || !nameCategory || labelCategory === "other" || nameCategory === "other")
+  if (!labelCategory || !nameCategory || labelCategory === "other" || nameCategory === "other") {
     return 0;
+  }
   return labelCategory === nameCategory ? 1 : -1;
 }
 

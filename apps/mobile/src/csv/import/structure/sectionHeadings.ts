@@ -17,7 +17,7 @@ function createHeading({ rowNumber }: PreviewRow, text: string): SkippedRow {
   return skipRow({ rowNumber, title: label, categoryLabel: label }, { code: "sectionHeading" });
 }
 
-/** Returns the text of `row` if it has only one, besides sums and unticked checkboxes, else "". */
+/** Returns the text of `row` if it has only one, besides sums and unchecked checkboxes, else "". */
 function getOnlyText(row: TableRow | undefined): string {
   const texts = row?.cells.filter(
     (cell) => cell !== "" && !isAmount(cell) && !FALSE_WORDS.has(cell.toLowerCase()),
@@ -48,12 +48,13 @@ function getHeadingText(rows: readonly PreviewRow[], index: number, layout: Layo
   const text = getOnlyText(layout.dataRows[index]);
   if (text === row.categoryLabel) return text;
   // A weight of 0 is a formula's result beside "Kitchen", but an item's weight beside "Water".
-  if (row.status !== "skipped")
+  if (row.status !== "skipped") {
     return isCategoryLabel(text) && hasEmptyWeightCell(layout, index) ? text : "";
-  const isSetOff =
+  }
+  const hasHeadingStyle =
     HEADING_STYLE_PATTERN.test(text) ||
     (followsBlankRow(rows, index) && !followsBlankRow(rows, index + 1));
-  return isCategoryLabel(text) || (isSetOff && classifyProduct(text) === null) ? text : "";
+  return isCategoryLabel(text) || (hasHeadingStyle && classifyProduct(text) === null) ? text : "";
 }
 
 function hasEmptyWeightCell({ columns, dataRows }: Layout, rowIndex: number): boolean {
