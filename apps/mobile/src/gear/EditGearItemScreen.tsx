@@ -2,10 +2,9 @@ import { getGearTitle } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { GearItem } from "@/api/schema.generated";
-import { IconButton } from "@/components/controls/IconButton";
+import { DeleteButton } from "@/components/controls/DeleteButton";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
-import { useDialogs } from "@/components/overlays/useDialogs";
 import { navigateBack } from "@/lib/navigateBack";
 import { useAppDispatch, useAppSelector, useFormUnitSystem } from "@/store/hooks";
 import { updateRecord } from "@/store/recordActions";
@@ -18,36 +17,31 @@ import { selectGearUsages } from "./gearSelectors";
 export function EditGearItemScreen({ gearItem }: { gearItem: GearItem }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showConfirmation } = useDialogs();
   const unitSystem = useFormUnitSystem();
   const usages = useAppSelector((state) => selectGearUsages(state, gearItem.id));
+  const usageNames = usages
+    .map(
+      ({ container, trip }) => `${container.name} (${trip?.name ?? t("common.recordTypes.kit")})`,
+    )
+    .join(", ");
 
   function saveChanges(_values: GearItemValues, changedValues: Partial<GearItemValues>): void {
     dispatch(updateRecord("gearItem", gearItem.id, changedValues));
     navigateBack();
   }
 
-  function confirmDeletion(): void {
-    const names = usages
-      .map(
-        ({ container, trip }) => `${container.name} (${trip?.name ?? t("common.recordTypes.kit")})`,
-      )
-      .join(", ");
-    showConfirmation({
-      title: t("gear.delete.title", { name: getGearTitle(gearItem) }),
-      message: names ? t("gear.delete.messageWithUsage", { names }) : t("gear.delete.message"),
-      confirmLabel: t("gear.delete.action"),
-      onConfirm: () => dispatch(deleteGearItem(gearItem)),
-    });
-  }
-
   return (
     <Screen>
       <TopBar title={t("gear.editItem")}>
-        <IconButton
-          icon="trash-can-outline"
+        <DeleteButton
           label={t("gear.delete.action")}
-          onPress={confirmDeletion}
+          title={t("gear.delete.title", { name: getGearTitle(gearItem) })}
+          message={
+            usageNames
+              ? t("gear.delete.messageWithUsage", { names: usageNames })
+              : t("gear.delete.message")
+          }
+          onConfirm={() => dispatch(deleteGearItem(gearItem))}
         />
       </TopBar>
       <GearItemForm defaultValues={toGearItemInputs(gearItem, unitSystem)} onSave={saveChanges}>

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { Trip } from "@/api/schema.generated";
-import { IconButton } from "@/components/controls/IconButton";
+import { DeleteButton } from "@/components/controls/DeleteButton";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
-import { useDialogs } from "@/components/overlays/useDialogs";
 import { navigateBack } from "@/lib/navigateBack";
 import { selectTripPacks } from "@/packs/packSelectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -16,7 +15,6 @@ import { completeTripChanges, resolveRangeConflicts } from "./tripEdit";
 export function EditTripScreen({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { showConfirmation } = useDialogs();
   const packCount = useAppSelector((state) => selectTripPacks(state, trip.id).length);
 
   function saveChanges(values: TripValues, changedValues: Partial<TripValues>): void {
@@ -25,22 +23,14 @@ export function EditTripScreen({ trip }: { trip: Trip }): ReactNode {
     navigateBack();
   }
 
-  function confirmDeletion(): void {
-    showConfirmation({
-      title: t("trips.delete.title", { name: trip.name }),
-      message: t("trips.delete.message", { count: packCount }),
-      confirmLabel: t("trips.delete.action"),
-      onConfirm: () => dispatch(deleteRecords([trip])),
-    });
-  }
-
   return (
     <Screen>
       <TopBar title={t("trips.editTrip")}>
-        <IconButton
-          icon="trash-can-outline"
+        <DeleteButton
           label={t("trips.delete.action")}
-          onPress={confirmDeletion}
+          title={t("trips.delete.title", { name: trip.name })}
+          message={t("trips.delete.message", { count: packCount })}
+          onConfirm={() => dispatch(deleteRecords([trip]))}
         />
       </TopBar>
       <TripForm initialTrip={trip} onSave={saveChanges} />
