@@ -4,7 +4,7 @@ import { test } from "../support/fixtures";
 import { buildSampleTrip } from "../support/sampleTrip";
 
 /** Opens the checklist of a pack of ten items and ticks three. Returns the pack. */
-async function tickThreeItems(page, account) {
+async function checkThreeItems(page, account) {
   const { pack, records } = buildSampleTrip();
   await account.pushRecords(...records);
   await account.openApp(page, `/packs/${pack.id}`);
@@ -18,7 +18,7 @@ async function tickThreeItems(page, account) {
 test("acceptance 6: three ticks show 3/10, and Reset returns 0/10", async ({ page, account }) => {
   const counter = page.getByText(/^\d+\/10 packed$/).filter({ visible: true });
 
-  await tickThreeItems(page, account);
+  await checkThreeItems(page, account);
   await expect(counter).toHaveText("3/10 packed");
 
   await pressButton(page, "Reset");
@@ -26,7 +26,7 @@ test("acceptance 6: three ticks show 3/10, and Reset returns 0/10", async ({ pag
 });
 
 test("a second device shows the packing progress", async ({ page, secondPage, account }) => {
-  const pack = await tickThreeItems(page, account);
+  const pack = await checkThreeItems(page, account);
   await expect
     .poll(async () => (await account.listRecords("packItem")).filter((line) => line.packed))
     .toHaveLength(3);

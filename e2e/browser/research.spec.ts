@@ -2,6 +2,7 @@ import { buildSeedProduct } from "@api/tests/support/referenceData";
 import { expect } from "@playwright/test";
 import { chooseOption, fillFields, openTab, pressButton } from "../support/actions";
 import { test } from "../support/fixtures";
+import { waitForStoredCatalog } from "../support/previewStorage";
 
 test.use({
   referenceData: {
@@ -14,18 +15,6 @@ test.use({
     trails: [],
   },
 });
-
-/** Waits until the preview has stored both the products and the category statistics. */
-async function waitForStoredCatalog(page) {
-  const readCache = () =>
-    new Promise((resolve) => {
-      indexedDB.open("keyval-store").onsuccess = ({ target }) => {
-        const request = target.result.transaction("keyval").objectStore("keyval").get("queryCache");
-        request.onsuccess = () => resolve(JSON.parse(request.result ?? "{}"));
-      };
-    });
-  await expect.poll(() => page.evaluate(readCache)).toHaveProperty("clientState.queries.length", 2);
-}
 
 test("acceptance 12: a 900 g product is 300 g (25%) lighter than a 1,200 g median", async ({
   page,

@@ -9,6 +9,7 @@ import { startPreviewServer } from "@api/tests/support/previewServer";
 import { createTestDatabase } from "@api/tests/support/testDatabase";
 import { test as baseTest, expect } from "@playwright/test";
 import { buildUserSettings } from "@tareline/core/test";
+import { waitForStoredCursor } from "./previewStorage";
 
 const PREVIEW_DIRECTORY = fileURLToPath(new URL("../../apps/mobile/dev/dist", import.meta.url));
 
@@ -40,20 +41,6 @@ export async function openServerAccount({ db }, email) {
       if (path !== "/") await page.goto(path);
     },
   };
-}
-
-/** Waits until the preview has stored a sync cursor, which it writes after the records. */
-async function waitForStoredCursor(page) {
-  const listKeys = () =>
-    new Promise((resolve) => {
-      indexedDB.open("keyval-store").onsuccess = ({ target }) => {
-        const request = target.result.transaction("keyval").objectStore("keyval").getAllKeys();
-        request.onsuccess = () => resolve(request.result);
-      };
-    });
-  await expect
-    .poll(() => page.evaluate(listKeys))
-    .toContainEqual(expect.stringMatching(/checkpoint$/));
 }
 
 export const test = baseTest.extend({

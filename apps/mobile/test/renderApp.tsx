@@ -16,6 +16,11 @@ export async function advanceTime(durationMs = 1000) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Advances the fake clock past the next periodic sync, which pulls other devices' edits. */
+export function advanceToNextSync() {
+  return advanceTime(20_000);
+}
+
 /**
  * Renders the app's real routes against the in-memory API, which holds `records`, and opens `path`
  * after the first sync. A null `unitPref` gives an account that has not chosen its units.

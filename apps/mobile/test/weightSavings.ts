@@ -1,7 +1,5 @@
-import { buildGearItem, buildPack, buildPackItem, buildTrip } from "@tareline/core/test";
+import { buildGearItem } from "@tareline/core/test";
 import { findLighterAlternatives } from "@/weightSavings/findLighterAlternatives";
-
-const pack = buildPack(buildTrip());
 
 /** Builds an item without a catalog product, so that its type and specs come from its text. */
 export function buildTextItem(product, weightGrams, overrides = {}) {
@@ -10,11 +8,6 @@ export function buildTextItem(product, weightGrams, overrides = {}) {
 
 export function buildLinkedItem({ id, brand, product, category, weightGrams }, overrides = {}) {
   return buildGearItem({ catalogId: id, brand, product, category, weightGrams, ...overrides });
-}
-
-export function buildLine(gearItem, overrides = {}) {
-  const packItem = buildPackItem(pack, gearItem, overrides);
-  return { ...gearItem, ...packItem, packItem, gearItem };
 }
 
 export function findSuggestions(lines, { spareItems = [], products = [], hikerSex } = {}) {

@@ -8,7 +8,7 @@ import {
   buildTombstone,
   buildTrip,
 } from "@tareline/core/test";
-import { advanceTime, fillFields, pressButton, renderApp } from "@test/renderApp";
+import { advanceToNextSync, fillFields, pressButton, renderApp } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 
 const tent = buildGearItem({ weightGrams: 1200 });
@@ -34,7 +34,7 @@ describe("Item Edit", () => {
     const { memoryApi } = await renderApp({ records, path });
     await fillFields({ Notes: "Seam sealed" });
     memoryApi.storeRecord(buildEdit(tent, { weightGrams: 1150 }));
-    await advanceTime(20_000);
+    await advanceToNextSync();
 
     await pressButton("Save");
 
@@ -74,7 +74,7 @@ describe("Item Edit", () => {
     await fillFields({ Notes: "Seam sealed" });
 
     memoryApi.storeRecord(buildTombstone(tent));
-    await advanceTime(20_000);
+    await advanceToNextSync();
 
     expect(screen).toHavePathname("/");
   });

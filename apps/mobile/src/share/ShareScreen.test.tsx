@@ -14,7 +14,7 @@ const pack = buildPack(trip);
 const SHARE_PATH = `/packs/${pack.id}/share`;
 const SHARE_URL = "https://api.test/public/a1B2c3D4e5";
 
-async function openEditor() {
+async function renderEditor() {
   const handleShare = jest.fn(() => ({ slug: "a1B2c3D4e5", url: SHARE_URL }));
   const app = await renderApp({
     records: [trip, pack],
@@ -24,8 +24,8 @@ async function openEditor() {
   return { ...app, handleShare };
 }
 
-async function openSheet() {
-  const app = await openEditor();
+async function renderSheet() {
+  const app = await renderEditor();
   await pressButton("Share");
   return app;
 }
@@ -44,7 +44,7 @@ async function stopSharing() {
 
 describe("the Share sheet", () => {
   it("pushes queued edits before it requests the link", async () => {
-    const { memoryApi, handleShare } = await openEditor();
+    const { memoryApi, handleShare } = await renderEditor();
     handleShare.mockImplementation(() => ({
       url: `${SHARE_URL}#${memoryApi.listRecords("pack")[0].name}`,
     }));
@@ -59,7 +59,7 @@ describe("the Share sheet", () => {
 
   it("passes the link to the system share sheet", async () => {
     const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
-    await openSheet();
+    await renderSheet();
 
     await pressButton("Share link");
 
@@ -69,7 +69,7 @@ describe("the Share sheet", () => {
   });
 
   it("copies the link", async () => {
-    await openSheet();
+    await renderSheet();
 
     await pressButton("Copy link");
 
@@ -78,7 +78,7 @@ describe("the Share sheet", () => {
   });
 
   it("opens the link in the browser", async () => {
-    await openSheet();
+    await renderSheet();
 
     await pressButton("Open");
 
@@ -86,7 +86,7 @@ describe("the Share sheet", () => {
   });
 
   it("reports that it needs a connection", async () => {
-    const { memoryApi } = await openEditor();
+    const { memoryApi } = await renderEditor();
     memoryApi.isReachable = false;
 
     await pressButton("Share");
@@ -95,7 +95,7 @@ describe("the Share sheet", () => {
   });
 
   it("retries after a server error", async () => {
-    const { handleShare } = await openEditor();
+    const { handleShare } = await renderEditor();
     handleShare.mockImplementationOnce(() => throwErrorResponse("internal_error"));
     await pressButton("Share");
 
@@ -105,7 +105,7 @@ describe("the Share sheet", () => {
   });
 
   it("explains that a pack over the limit has no link", async () => {
-    const { memoryApi } = await openEditor();
+    const { memoryApi } = await renderEditor();
     memoryApi.routes["POST /sync"] = buildRejectingHandler(() => "limit_reached");
     await renamePack("Fourth pack");
 
@@ -115,7 +115,7 @@ describe("the Share sheet", () => {
   });
 
   it("explains that the server does not have the pack", async () => {
-    const { handleShare } = await openEditor();
+    const { handleShare } = await renderEditor();
     handleShare.mockImplementation(() => throwErrorResponse("not_found"));
 
     await pressButton("Share");
@@ -126,7 +126,7 @@ describe("the Share sheet", () => {
 
 describe("Stop sharing", () => {
   it("requests no new link after a reconnection", async () => {
-    const { services, handleShare } = await openSheet();
+    const { services, handleShare } = await renderSheet();
     await stopSharing();
 
     act(() => services.networkMonitor.emitChange(false));
@@ -138,7 +138,7 @@ describe("Stop sharing", () => {
   });
 
   it("shares again on request", async () => {
-    await openSheet();
+    await renderSheet();
     await stopSharing();
 
     await pressButton("Create a new link");
@@ -147,7 +147,7 @@ describe("Stop sharing", () => {
   });
 
   it("warns that the link may still work after a failure", async () => {
-    const { memoryApi } = await openSheet();
+    const { memoryApi } = await renderSheet();
     memoryApi.isReachable = false;
 
     await stopSharing();

@@ -4,7 +4,7 @@ import { advanceTime, fillFields, pressButton, renderApp } from "@test/renderApp
 import { buildTrailDetail } from "@test/trails";
 import { screen } from "@testing-library/react-native";
 
-function openTrip(tripOverrides = {}, handleLookup = () => buildTrailDetail()) {
+function renderTrip(tripOverrides = {}, handleLookup = () => buildTrailDetail()) {
   const trip = buildTrip({ trailName: "rae lakes", ...tripOverrides });
   return renderApp({
     records: [trip],
@@ -19,7 +19,7 @@ async function editDuringLookup() {
   const response = new Promise((resolve) => {
     resolveLookup = resolve;
   });
-  const { memoryApi } = await openTrip({}, () => response);
+  const { memoryApi } = await renderTrip({}, () => response);
   await pressButton("Look up trail");
   await pressButton("Edit trip");
 
@@ -33,7 +33,7 @@ async function editDuringLookup() {
 
 describe("Look up trail", () => {
   it("names the trail and region that matched", async () => {
-    await openTrip();
+    await renderTrip();
 
     await pressButton("Look up trail");
 
@@ -42,7 +42,7 @@ describe("Look up trail", () => {
   });
 
   it("names the fields that the trail lacks", async () => {
-    await openTrip({}, () => buildTrailDetail({ elevationGainM: null, terrain: null }));
+    await renderTrip({}, () => buildTrailDetail({ elevationGainM: null, terrain: null }));
 
     await pressButton("Look up trail");
 
@@ -52,7 +52,7 @@ describe("Look up trail", () => {
   });
 
   it("reports a rough estimate", async () => {
-    await openTrip({}, () => buildTrailDetail({ isRoughEstimate: true }));
+    await renderTrip({}, () => buildTrailDetail({ isRoughEstimate: true }));
 
     await pressButton("Look up trail");
 
@@ -60,7 +60,7 @@ describe("Look up trail", () => {
   });
 
   it("reports a name that matches no trail", async () => {
-    await openTrip({}, () => throwErrorResponse("not_found"));
+    await renderTrip({}, () => throwErrorResponse("not_found"));
 
     await pressButton("Look up trail");
 
@@ -68,7 +68,7 @@ describe("Look up trail", () => {
   });
 
   it("reports that it needs a connection", async () => {
-    const { memoryApi } = await openTrip();
+    const { memoryApi } = await renderTrip();
     memoryApi.isReachable = false;
 
     await pressButton("Look up trail");
@@ -77,7 +77,7 @@ describe("Look up trail", () => {
   });
 
   it("removes the result when the trail name changes", async () => {
-    await openTrip();
+    await renderTrip();
     await pressButton("Look up trail");
 
     await pressButton("Edit trip");
@@ -112,13 +112,13 @@ describe("Look up trail", () => {
 
 describe("the daily distance warning", () => {
   it("is absent at 80 km a day", async () => {
-    await openTrip({ distanceKm: 240 });
+    await renderTrip({ distanceKm: 240 });
 
     expect(screen.queryByText(/km a day/)).not.toBeOnTheScreen();
   });
 
   it("appears above 80 km a day", async () => {
-    await openTrip({ distanceKm: 243 });
+    await renderTrip({ distanceKm: 243 });
 
     expect(screen.getByText(/That’s 81 km a day/)).toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe("the daily distance warning", () => {
 
 describe("trail name suggestions", () => {
   it("saves the chosen suggestion", async () => {
-    const { memoryApi } = await openTrip({ trailName: null });
+    const { memoryApi } = await renderTrip({ trailName: null });
     memoryApi.routes["GET /trails"] = () => ({ trails: [buildTrailDetail()] });
     await pressButton("Choose a trail to look up");
     await fillFields({ "Trail name": "rae" });
@@ -139,7 +139,7 @@ describe("trail name suggestions", () => {
   });
 
   it("requests none for a name that is already saved", async () => {
-    const { memoryApi } = await openTrip();
+    const { memoryApi } = await renderTrip();
     memoryApi.routes["GET /trails"] = jest.fn();
 
     await pressButton("Edit trip");

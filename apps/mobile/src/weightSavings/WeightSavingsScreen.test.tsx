@@ -30,6 +30,11 @@ describe("Weight savings", () => {
     await renderScreen();
 
     expect(screen.getByLabelText("You could save, 300 g")).toBeOnTheScreen();
+  });
+
+  it("shows the resulting base weight and the saving from owned gear", async () => {
+    await renderScreen();
+
     expect(screen.getByText("Base 1.20 kg → 900 g · 200 g with gear you own")).toBeOnTheScreen();
   });
 

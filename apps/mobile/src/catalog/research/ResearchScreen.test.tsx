@@ -4,6 +4,7 @@ import { throwErrorResponse } from "@test/memoryApi";
 import { createMemoryStorage } from "@test/memoryStorage";
 import {
   advanceTime,
+  advanceToNextSync,
   fillFields,
   openPath,
   pressButton,
@@ -128,7 +129,7 @@ describe("offline", () => {
     const memoryApi = await renderOfflineResearch();
 
     memoryApi.isReachable = true;
-    await advanceTime(20_000);
+    await advanceToNextSync();
     await advanceTime();
 
     expect(screen.getByText("Cirrus 2")).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { buildGearItem } from "@tareline/core/test";
+import { buildLine } from "@test/packLines";
 import { buildClosetCsv } from "./closetCsv";
 import { buildCsvFileName } from "./fileName";
 import { buildLighterPackCsv } from "./lighterPackCsv";
@@ -22,11 +23,7 @@ it("writes one LighterPack row for each worn unit", () => {
     weightGrams: 50,
   });
 
-  expect(
-    buildLighterPackCsv([
-      { ...socks, gearItem: socks, qty: 3, worn: true, wornQty: 2, consumable: false },
-    ]),
-  ).toBe(
+  expect(buildLighterPackCsv([buildLine(socks, { qty: 3, worn: true, wornQty: 2 })])).toBe(
     "Item Name,Category,desc,qty,weight,unit,url,price,worn,consumable\r\n" +
       "Tern Socks,Clothing,,2,50,gram,,0.00,Worn,\r\n" +
       "Tern Socks,Clothing,,1,50,gram,,0.00,Worn,\r\n",

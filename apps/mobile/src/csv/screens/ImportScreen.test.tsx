@@ -1,6 +1,13 @@
 import { buildGearItem, buildPack, buildTrip } from "@tareline/core/test";
 import { buildPickedFile, renderImport } from "@test/importScreen";
-import { advanceTime, openPath, pressButton, pressControl, renderApp } from "@test/renderApp";
+import {
+  advanceTime,
+  advanceToNextSync,
+  openPath,
+  pressButton,
+  pressControl,
+  renderApp,
+} from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 const GEAR_LIST = "Item,Category,Qty,Weight (g)\nTent,Shelter,1,720\nStove,Kitchen,2,70";
@@ -88,7 +95,7 @@ describe("the preview", () => {
     const { memoryApi } = await renderImport(GEAR_LIST);
 
     memoryApi.storeRecord(buildTent());
-    await advanceTime(20_000);
+    await advanceToNextSync();
 
     expect(screen.getByRole("checkbox", { name: /Tent/ })).toHaveTextContent(/Already in closet/);
   });

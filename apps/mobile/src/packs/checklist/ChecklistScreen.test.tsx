@@ -1,5 +1,5 @@
 import { buildEdit, buildGearItem, buildPack, buildPackItem, buildTrip } from "@tareline/core/test";
-import { advanceTime, openPath, pressButton, pressControl, renderApp } from "@test/renderApp";
+import { advanceToNextSync, openPath, pressButton, pressControl, renderApp } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
 import { List } from "@/components/lists/List";
 import { ListRow } from "@/components/lists/ListRow";
@@ -70,7 +70,7 @@ describe("Checklist", () => {
     const { memoryApi } = await renderPack();
 
     memoryApi.storeRecord(buildEdit(packItems[1], { packed: true }));
-    await advanceTime(20_000);
+    await advanceToNextSync();
 
     expect(screen.getByRole("checkbox", { name: /Stakes/ })).toBeChecked();
   });

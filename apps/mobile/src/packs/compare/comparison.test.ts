@@ -1,4 +1,5 @@
-import { buildGearItem, buildPack, buildPackItem, buildTrip } from "@tareline/core/test";
+import { buildGearItem, buildPack, buildTrip } from "@tareline/core/test";
+import { buildLine } from "@test/packLines";
 import { describeDifference, formatPackNames } from "./comparisonText";
 import { findItemDifferences } from "./itemDifferences";
 import { findLightestPacks, rankPacks } from "./packRanking";
@@ -8,12 +9,6 @@ const trip = buildTrip();
 const tent = buildGearItem({ product: "Tent", weightGrams: 1200 });
 const tarp = buildGearItem({ product: "Tarp", weightGrams: 300 });
 const socks = buildGearItem({ product: "Socks", category: "clothing", weightGrams: 50 });
-
-function buildLine(gearItem, overrides = {}) {
-  const packItem = buildPackItem(buildPack(trip), gearItem, overrides);
-  const { category, weightGrams } = gearItem;
-  return { ...packItem, category, weightGrams, packItem, gearItem };
-}
 
 function buildRanking(linesByPackName) {
   return rankPacks(

@@ -11,7 +11,7 @@ const pack = buildPack(trip);
 const tent = buildGearItem();
 const PNG_URI = "file:///tmp/card.png";
 
-function openCard() {
+function renderCard() {
   return renderApp({
     records: [trip, pack, tent, buildPackItem(pack, tent)],
     path: `/packs/${pack.id}/summary-card`,
@@ -28,7 +28,7 @@ describe("the summary card", () => {
     [3, { width: 360, height: 640 }],
   ])("is captured without resampling at pixel ratio %d", async (pixelRatio, pointSize) => {
     jest.spyOn(PixelRatio, "get").mockReturnValue(pixelRatio);
-    await openCard();
+    await renderCard();
 
     await pressButton("Share");
 
@@ -40,14 +40,14 @@ describe("the summary card", () => {
   });
 
   it("ignores the system text size", async () => {
-    await openCard();
+    await renderCard();
 
     const title = screen.getByText("Sierra loop", { includeHiddenElements: true });
     expect(title).toHaveProp("allowFontScaling", false);
   });
 
   it("shares a file URI", async () => {
-    const { services } = await openCard();
+    const { services } = await renderCard();
 
     await pressButton("Share");
 
@@ -55,7 +55,7 @@ describe("the summary card", () => {
   });
 
   it("saves a file URI to the photo library", async () => {
-    const { services } = await openCard();
+    const { services } = await renderCard();
 
     await pressButton("Save to photos");
 
@@ -65,7 +65,7 @@ describe("the summary card", () => {
 
   it("offers the system settings when the permission is denied", async () => {
     const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-    const { services } = await openCard();
+    const { services } = await renderCard();
     services.photoLibrary.saveImage.mockResolvedValue("permissionDenied");
     await pressButton("Save to photos");
 
@@ -76,7 +76,7 @@ describe("the summary card", () => {
 
   it("reports a failed capture", async () => {
     captureRef.mockRejectedValue(new Error("The view cannot be captured"));
-    await openCard();
+    await renderCard();
 
     await pressButton("Share");
 

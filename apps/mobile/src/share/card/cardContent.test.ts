@@ -1,9 +1,6 @@
-import { buildTrip } from "@tareline/core/test";
+import { buildGearItem, buildTrip } from "@tareline/core/test";
+import { buildLine } from "@test/packLines";
 import { buildCardContent } from "./cardContent";
-
-function buildLine(category, weightGrams) {
-  return { category, weightGrams, qty: 1, worn: false, wornQty: null, consumable: false };
-}
 
 describe("buildCardContent", () => {
   it("shows the duration in place of the dates", () => {
@@ -13,7 +10,10 @@ describe("buildCardContent", () => {
   });
 
   it("scales the bars to the heaviest category", () => {
-    const lines = [buildLine("shelter", 500), buildLine("food", 2000)];
+    const lines = [
+      buildLine(buildGearItem({ category: "shelter", weightGrams: 500 })),
+      buildLine(buildGearItem({ category: "food", weightGrams: 2000 })),
+    ];
 
     expect(buildCardContent(buildTrip(), lines, "metric").bars).toMatchObject([
       { label: "Food", weight: "2.00 kg", fraction: 1 },
@@ -22,8 +22,8 @@ describe("buildCardContent", () => {
   });
 
   it("gives a pack of 0 g bars of length 0", () => {
-    const { bars } = buildCardContent(buildTrip(), [buildLine("other", 0)], "metric");
+    const lines = [buildLine(buildGearItem({ weightGrams: 0 }))];
 
-    expect(bars).toMatchObject([{ fraction: 0 }]);
+    expect(buildCardContent(buildTrip(), lines, "metric").bars).toMatchObject([{ fraction: 0 }]);
   });
 });

@@ -1,5 +1,6 @@
 import { buildCatalogProduct } from "@test/catalog";
-import { buildLine, buildLinkedItem, buildTextItem, findSuggestions } from "@test/weightSavings";
+import { buildLine } from "@test/packLines";
+import { buildLinkedItem, buildTextItem, findSuggestions } from "@test/weightSavings";
 
 /** Returns "excluded", "confirmed", or the criteria that the user must check. */
 function getOutcome([suggestion]) {
