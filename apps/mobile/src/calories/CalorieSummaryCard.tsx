@@ -6,9 +6,9 @@ import {
 } from "@tareline/core";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { FigureTile } from "@/components/FigureTile";
 import { HeroCard } from "@/components/HeroCard";
 import { Row } from "@/components/layout/Flex";
-import { StatTile } from "@/components/StatTile";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 
@@ -27,15 +27,15 @@ export function CalorieSummaryCard({ estimate, packGrams }: CalorieSummaryCardPr
       unit={t("calories.unit")}
     >
       <Row isWrapping>
-        <StatTile
+        <FigureTile
           label={t("calories.wholeTrip")}
           value={t("calories.amount", { kcal: formatNumber(estimate.tripKcal) })}
         />
-        <StatTile
+        <FigureTile
           label={t("calories.dailyDistance")}
           value={formatMeasurement("distance", estimate.dailyDistanceKm, unitSystem)}
         />
-        <StatTile label={t("calories.packWeight")} value={formatWeight(packGrams, unitSystem)} />
+        <FigureTile label={t("calories.packWeight")} value={formatWeight(packGrams, unitSystem)} />
       </Row>
     </HeroCard>
   );

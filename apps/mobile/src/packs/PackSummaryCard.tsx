@@ -11,9 +11,9 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
 import { CategoryBarChart } from "@/components/charts/CategoryBarChart";
 import { Touchable } from "@/components/controls/Touchable";
+import { FigureTile } from "@/components/FigureTile";
 import { HeroFigure } from "@/components/HeroFigure";
 import { Row } from "@/components/layout/Flex";
-import { StatTile } from "@/components/StatTile";
 import { Text } from "@/components/Text";
 import { UnitSwitch } from "@/settings/UnitSwitch";
 import { useAppSelector } from "@/store/hooks";
@@ -32,7 +32,7 @@ export function PackSummaryCard({ lines }: { lines: PackLine[] }): ReactNode {
 
   function renderTile(label: string, grams: number): ReactNode {
     return (
-      <StatTile
+      <FigureTile
         label={label}
         value={formatWeight(grams, unitSystem)}
         caption={formatExactWeight(grams, unitSystem)}

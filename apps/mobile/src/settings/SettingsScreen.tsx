@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { PlanCard } from "@/billing/PlanCard";
+import { SubscriptionCard } from "@/billing/SubscriptionCard";
 import { Screen } from "@/components/layout/Screen";
 import { ScrollContent } from "@/components/layout/ScrollContent";
 import { TitleBar } from "@/components/layout/TitleBar";
@@ -19,7 +19,7 @@ export function SettingsScreen(): ReactNode {
     <Screen>
       <TitleBar title={t("common.tabs.settings")} subtitle={user.email} />
       <ScrollContent>
-        <PlanCard />
+        <SubscriptionCard />
         <RowGroup>
           <MenuRow icon="scale" title={t("settings.units")}>
             <UnitSwitch />

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
 import { Card } from "@/components/Card";
 import { StackedBar } from "@/components/charts/StackedBar";
+import { FigureTile } from "@/components/FigureTile";
 import { Column, Row } from "@/components/layout/Flex";
-import { StatTile } from "@/components/StatTile";
 import { Text } from "@/components/Text";
 import { usePackLines } from "@/packs/usePackLines";
 import { useAppSelector } from "@/store/hooks";
@@ -31,9 +31,9 @@ export function PackPreview({ pack }: { pack: Pack }): ReactNode {
         </Text>
       </Column>
       <Row isWrapping>
-        <StatTile label={t("packs.weights.base")} value={formatWeight(baseGrams, unitSystem)} />
-        <StatTile label={t("packs.weights.total")} value={formatWeight(totalGrams, unitSystem)} />
-        <StatTile label={t("packs.weights.worn")} value={formatWeight(wornGrams, unitSystem)} />
+        <FigureTile label={t("packs.weights.base")} value={formatWeight(baseGrams, unitSystem)} />
+        <FigureTile label={t("packs.weights.total")} value={formatWeight(totalGrams, unitSystem)} />
+        <FigureTile label={t("packs.weights.worn")} value={formatWeight(wornGrams, unitSystem)} />
       </Row>
       <StackedBar weights={calculateCategoryWeights(lines)} unitSystem={unitSystem} />
     </Card>

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import type { Trip } from "@/api/schema.generated";
 import { Card } from "@/components/Card";
 import { Touchable } from "@/components/controls/Touchable";
+import { FigureTile } from "@/components/FigureTile";
 import { Column, Row } from "@/components/layout/Flex";
-import { StatTile } from "@/components/StatTile";
 import { Text } from "@/components/Text";
 import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
@@ -28,7 +28,7 @@ export function TrailCard({ trip }: { trip: Trip }): ReactNode {
 
   function renderTile(label: string, value: string | null, fields: TrailField[]): ReactNode {
     return (
-      <StatTile
+      <FigureTile
         label={label}
         value={value ?? t("trips.notSet")}
         valueColor={value === null ? "textMuted" : "text"}

@@ -12,7 +12,7 @@ import { sizes } from "@/theme/tokens";
 import { selectFreeStatusText, selectProStatusText } from "./planText";
 import { useIsPro } from "./useIsPro";
 
-export function PlanCard(): ReactNode {
+export function SubscriptionCard(): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const isCompact = useIsCompact();

@@ -5,7 +5,7 @@ import { Row } from "./layout/Flex";
 import { Tag } from "./Tag";
 import { Text } from "./Text";
 
-interface StatTileProps {
+interface FigureTileProps {
   label: string;
   value: string;
   valueColor?: ColorName;
@@ -14,7 +14,7 @@ interface StatTileProps {
 }
 
 /** A labelled figure inside a card. Tiles in a wrapping `Row` share its width. */
-export function StatTile({ label, value, valueColor, caption, tag }: StatTileProps): ReactNode {
+export function FigureTile({ label, value, valueColor, caption, tag }: FigureTileProps): ReactNode {
   return (
     <View
       accessible
