@@ -73,3 +73,13 @@ export async function fillFields(valuesByLabel) {
   }
   await advanceTime();
 }
+
+/** Taps `firstName`, then 100 ms later and at the same position `secondName`. */
+export async function doubleTapButtons(firstName, secondName) {
+  for (const name of [firstName, secondName]) {
+    const nativeEvent = { pageX: 200, pageY: 400, timestamp: Date.now() };
+    fireEvent.press(screen.getByRole("button", { name }), { nativeEvent });
+    await advanceTime(100);
+  }
+  await advanceTime();
+}

@@ -9,6 +9,7 @@ import type {
   Services,
   TokenStorage,
 } from "@/services/types";
+import { addPressTimestamps } from "./pressTimestamps";
 
 /** IndexedDB, because AsyncStorage's browser version is limited to the 5 MB of `localStorage`. */
 const keyValueStorage: KeyValueStorage = {
@@ -64,6 +65,7 @@ const fileService: FileService = {
 
 /** Browser versions of the device services, for the preview and the browser tests. */
 export function createBrowserServices(apiUrl: string): Omit<Services, "billing"> {
+  addPressTimestamps();
   return {
     apiUrl,
     identityProviders: [],

@@ -7,6 +7,7 @@ import {
 } from "@tareline/core/test";
 import {
   advanceToNextSync,
+  doubleTapButtons,
   fillFields,
   pressButton,
   pressControl,
@@ -52,6 +53,23 @@ describe("Pack Editor", () => {
     await pressButton("Done");
 
     expect(screen.getByLabelText("Worn, 150 g")).toBeOnTheScreen();
+  });
+
+  it("ignores a double tap's second tap on the panel that its first tap opened", async () => {
+    const { memoryApi } = await renderEditor();
+
+    await doubleTapButtons("Quantity 1, Shirt", "Remove");
+
+    expect(memoryApi.listRecords("packItem")).toHaveLength(1);
+  });
+
+  it("counts both taps of a double tap on the stepper", async () => {
+    const { memoryApi } = await renderEditor();
+    await pressButton("Quantity 1, Shirt");
+
+    await doubleTapButtons("Increase Quantity", "Increase Quantity");
+
+    expect(memoryApi.listRecords("packItem")).toMatchObject([{ qty: 3 }]);
   });
 
   it("removes a line", async () => {

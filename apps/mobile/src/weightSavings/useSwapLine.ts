@@ -1,6 +1,5 @@
 import { getGearTitle } from "@tareline/core";
-import debounce from "lodash.debounce";
-import { useMemo } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { useToast } from "@/components/overlays/ToastProvider";
 import { useAppDispatch } from "@/store/hooks";
@@ -8,17 +7,14 @@ import { getLineId } from "@/store/lineId";
 import { saveRecords } from "@/store/recordActions";
 import type { Suggestion } from "./findLighterAlternatives";
 
-/** A swap moves the next card under the finger, where a double tap would swap that one too. */
-const DOUBLE_TAP_INTERVAL_MS = 500;
-
 /** Returns the function that replaces a line with its suggested item, and offers to undo that. */
 export function useSwapLine(): (suggestion: Suggestion) => void {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
 
-  return useMemo(() => {
-    function swapLine({ line: { packItem }, alternative: { record } }: Suggestion): void {
+  return useCallback(
+    ({ line: { packItem }, alternative: { record } }: Suggestion): void => {
       const replacement = {
         ...packItem,
         id: getLineId(packItem.packId, record.id),
@@ -34,7 +30,7 @@ export function useSwapLine(): (suggestion: Suggestion) => void {
           onPress: () => dispatch(saveRecords([{ ...replacement, deleted: true }, packItem])),
         },
       });
-    }
-    return debounce(swapLine, DOUBLE_TAP_INTERVAL_MS, { leading: true, trailing: false });
-  }, [dispatch, showToast, t]);
+    },
+    [dispatch, showToast, t],
+  );
 }

@@ -11,6 +11,7 @@ interface IconButtonProps {
   onPress(): void;
   color?: ColorName;
   isDisabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -19,11 +20,13 @@ export function IconButton({
   onPress,
   color = "text",
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactNode {
   return (
     <SpringTouchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={styles.button}
     >

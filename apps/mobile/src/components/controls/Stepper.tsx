@@ -23,6 +23,7 @@ export function Stepper({ label, value, range, onChange }: StepperProps): ReactN
         icon="minus"
         label={t("common.decrease", { label })}
         isDisabled={value <= range.min}
+        isRepeatable
         onPress={() => onChange(value - 1)}
       />
       <Text variant="barTitle" aria-live="polite" isTabular isCentered style={styles.value}>
@@ -32,6 +33,7 @@ export function Stepper({ label, value, range, onChange }: StepperProps): ReactN
         icon="plus"
         label={t("common.increase", { label })}
         isDisabled={value >= range.max}
+        isRepeatable
         onPress={() => onChange(value + 1)}
       />
     </Row>

@@ -1,5 +1,4 @@
-import { NavigationContext } from "expo-router/react-navigation";
-import { type ReactNode, use } from "react";
+import type { ReactNode } from "react";
 import {
   Pressable,
   type PressableProps,
@@ -7,24 +6,19 @@ import {
   StyleSheet,
   type ViewStyle,
 } from "react-native";
+import { useTapHandler } from "./useTapHandler";
 
 export interface TouchableProps extends Omit<PressableProps, "onPress" | "style" | "children"> {
   onPress(): void;
+  /** Counts every one of several quick taps, as a stepper does. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-/**
- * The base of every control; it dims while pressed. It ignores presses once its screen has lost
- * focus, so the second tap of a double tap cannot repeat an action that navigated away.
- */
-export function Touchable({ onPress, style, ...props }: TouchableProps): ReactNode {
-  const navigation = use(NavigationContext);
-
-  function handlePress(): void {
-    if (navigation?.isFocused() !== false) onPress();
-  }
-
+/** The base of every control. It dims while pressed, and treats a double tap as one tap. */
+export function Touchable({ onPress, isRepeatable, style, ...props }: TouchableProps): ReactNode {
+  const handlePress = useTapHandler(onPress, isRepeatable);
   return (
     <Pressable
       role="button"

@@ -5,6 +5,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import Animated, { FadeIn, FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, motion, radii, spacing } from "@/theme/tokens";
+import { useTapHandler } from "../controls/useTapHandler";
 
 export type OverlayPlacement = "center" | "bottom";
 
@@ -22,6 +23,7 @@ export function OverlayFrame({
   children,
 }: PropsWithChildren<OverlayFrameProps>): ReactNode {
   const { t } = useTranslation();
+  const handleBackdropPress = useTapHandler(onDismiss);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const safeArea = { marginTop: insets.top, marginBottom: Math.max(insets.bottom, keyboardHeight) };
@@ -38,7 +40,7 @@ export function OverlayFrame({
         <Pressable
           role="button"
           aria-label={t("common.dismiss")}
-          onPress={onDismiss}
+          onPress={handleBackdropPress}
           style={styles.backdrop}
         />
       </Animated.View>
