@@ -28,11 +28,11 @@ export function FigureTile({ label, value, valueColor, caption, tag }: FigureTil
         </Text>
         {tag ? <Tag label={tag} /> : null}
       </Row>
-      <Text variant="row" color={valueColor}>
+      <Text variant="row" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       {caption ? (
-        <Text variant="smallLabel" color="textMuted">
+        <Text variant="smallLabel" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
           {caption}
         </Text>
       ) : null}
@@ -43,8 +43,10 @@ export function FigureTile({ label, value, valueColor, caption, tag }: FigureTil
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     alignSelf: "stretch",
     padding: spacing.sm,
+    paddingRight: spacing.xxs,
     borderRadius: radii.tile,
     backgroundColor: colors.inset,
   },

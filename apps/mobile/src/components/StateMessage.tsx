@@ -31,7 +31,7 @@ export function StateMessage({
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingTop }]}
     >
-      <Contours centerXFraction={0.5} centerY={paddingTop + RING_SIZE / 2} opacity={0.1} />
+      <Contours centerXFraction={0.5} centerY={paddingTop + RING_SIZE / 2} opacity={0.14} />
       <View style={styles.ring}>
         <Icon name={icon} color={colors[color]} size={RING_SIZE / 2} />
       </View>

@@ -70,7 +70,7 @@ const PickerRow = memo(function PickerRow({
       gearItem={gearItem}
       role="checkbox"
       aria-checked={isChecked}
-      leading={<CheckMark isChecked={isChecked} />}
+      leading={<CheckMark isChecked={isChecked} isDisabled={isAdded} />}
       titleColor={isAdded ? "textMuted" : "text"}
       tag={isAdded && <Tag label={t("gear.picker.alreadyAdded")} color="textMuted" />}
       isDisabled={isAdded}

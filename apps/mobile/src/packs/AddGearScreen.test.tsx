@@ -30,6 +30,14 @@ describe("Add gear sheet", () => {
     expect(screen.getByRole("checkbox", { name: /Tent/ })).toBeChecked();
   });
 
+  it("inserts no kit when the user leaves to manage kits", async () => {
+    const { memoryApi } = await selectItemAndKit();
+
+    await pressButton("Manage kits");
+
+    expect(memoryApi.listRecords("packItem")).toMatchObject([{ gearItemId: tent.id }]);
+  });
+
   it("adds both selections at once", async () => {
     await selectItemAndKit();
 

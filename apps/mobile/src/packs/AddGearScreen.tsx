@@ -57,9 +57,9 @@ export function AddGearScreen({ pack }: { pack: Pack }): ReactNode {
     navigateBack();
   }
 
-  /** Adds the selection first, because `href` replaces the sheet that holds it. */
+  /** `href` replaces the sheet, so the selected gear is added first. Kits, which raise quantities, are not. */
   function openScreen(href: Href): void {
-    addSelection();
+    dispatch(addGearToPack(pack.id, gearSelection.selectedIds));
     router.replace(href);
   }
 

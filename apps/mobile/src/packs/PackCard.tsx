@@ -19,6 +19,8 @@ export function PackCard({ pack }: { pack: Pack }): ReactNode {
     t("common.itemCount", { count: lines.length }),
     t("packs.cardTotal", { weight: formatWeight(totalGrams, unitSystem) }),
   );
+  const hasProgress =
+    lines.length > 0 && (pack.checklistMode || lines.every((line) => line.packItem.packed));
 
   return (
     <ContainerCard
@@ -29,7 +31,7 @@ export function PackCard({ pack }: { pack: Pack }): ReactNode {
       categoryWeights={calculateCategoryWeights(lines)}
       onPress={() => router.push(`/packs/${pack.id}`)}
     >
-      {pack.checklistMode && lines.length > 0 && <ProgressTag packId={pack.id} />}
+      {hasProgress && <ProgressTag packId={pack.id} />}
     </ContainerCard>
   );
 }

@@ -8,8 +8,8 @@ import { IconButton } from "@/components/controls/IconButton";
 import { BottomBar } from "@/components/layout/BottomBar";
 import { Screen } from "@/components/layout/Screen";
 import { TopBar } from "@/components/layout/TopBar";
+import { useIsCompact } from "@/components/layout/useIsCompact";
 import { StateMessage } from "@/components/StateMessage";
-import type { SortOrder } from "@/gear/gearFilter";
 import { useAppSelector } from "@/store/hooks";
 import { selectVisibleRecord } from "@/store/recordSelectors";
 import { selectUnitSystem } from "@/store/unitSystem";
@@ -24,13 +24,14 @@ export function PackEditorScreen({ pack }: { pack: Pack }): ReactNode {
   const lines = usePackLines(pack.id);
   const unitSystem = useAppSelector(selectUnitSystem);
   const tripName = useAppSelector((state) => selectVisibleRecord(state, "trip", pack.tripId)?.name);
-  const [sortOrder, setSortOrder] = useState<SortOrder>("name");
+  const isCompact = useIsCompact();
   const [isSummaryVisible, setIsSummaryVisible] = useState(true);
-  const openMenu = usePackMenu(pack, sortOrder, setSortOrder);
+  const openMenu = usePackMenu(pack);
 
   const hasLines = lines.length > 0;
   const { baseGrams, totalGrams } = calculatePackTotals(lines);
   const weightSummary = t("packs.baseAndTotal", {
+    context: isCompact ? "compact" : undefined,
     base: formatWeight(baseGrams, unitSystem),
     total: formatWeight(totalGrams, unitSystem),
   });
@@ -46,12 +47,7 @@ export function PackEditorScreen({ pack }: { pack: Pack }): ReactNode {
         <IconButton icon="dots-horizontal" label={t("common.moreActions")} onPress={openMenu} />
       </TopBar>
       {hasLines ? (
-        <PackLineList
-          pack={pack}
-          lines={lines}
-          sortOrder={sortOrder}
-          onSummaryVisibilityChange={setIsSummaryVisible}
-        />
+        <PackLineList pack={pack} lines={lines} onSummaryVisibilityChange={setIsSummaryVisible} />
       ) : (
         <FirstPullGate>
           <StateMessage

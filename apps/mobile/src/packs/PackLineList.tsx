@@ -2,8 +2,8 @@ import { formatWeight, getLineGrams, sumBy } from "@tareline/core";
 import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
 import type { Pack } from "@/api/schema.generated";
 import { CategoryList } from "@/components/lists/CategoryList";
-import type { SortOrder } from "@/gear/gearFilter";
 import { useAppSelector } from "@/store/hooks";
+import { selectArePacksSortedByWeight } from "@/store/preferencesSlice";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { usePullToSync } from "@/sync/usePullToSync";
 import { PackLineRow } from "./PackLineRow";
@@ -13,7 +13,6 @@ import type { PackLine } from "./packSelectors";
 interface PackLineListProps {
   pack: Pack;
   lines: PackLine[];
-  sortOrder: SortOrder;
   onSummaryVisibilityChange(isVisible: boolean): void;
 }
 
@@ -27,9 +26,9 @@ function renderLine(line: PackLine): ReactElement {
 export function PackLineList({
   pack,
   lines,
-  sortOrder,
   onSummaryVisibilityChange,
 }: PackLineListProps): ReactNode {
+  const isSortedByWeight = useAppSelector(selectArePacksSortedByWeight);
   const unitSystem = useAppSelector(selectUnitSystem);
   const refreshProps = usePullToSync();
   const summarizeGroup = useCallback(
@@ -38,10 +37,10 @@ export function PackLineList({
   );
   const sortedLines = useMemo(
     () =>
-      sortOrder === "weight"
+      isSortedByWeight
         ? [...lines].sort((left, right) => getLineGrams(right) - getLineGrams(left))
         : lines,
-    [lines, sortOrder],
+    [lines, isSortedByWeight],
   );
 
   return (

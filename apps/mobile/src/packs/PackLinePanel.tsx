@@ -49,6 +49,17 @@ export function PackLinePanel({ packId, lineId }: { packId: string; lineId: stri
         message={joinDetails(getGearSubtitle(gearItem), unitWeight)}
       />
       <View>
+        {/* The panel grows upward, so this row appears without moving the controls below it. */}
+        {line.worn && qty > 1 && (
+          <MenuRow title={t("packs.line.wearing", { wornQty, qty })}>
+            <Stepper
+              label={t("packs.line.wornQuantity")}
+              value={wornQty}
+              range={{ min: 1, max: qty }}
+              onChange={(value) => dispatch(changeQuantities(packItem, { wornQty: value }))}
+            />
+          </MenuRow>
+        )}
         <MenuRow title={t("packs.line.quantity")}>
           <Stepper
             label={t("packs.line.quantity")}
@@ -63,16 +74,6 @@ export function PackLinePanel({ packId, lineId }: { packId: string; lineId: stri
           isOn={line.worn}
           onChange={() => dispatch(toggleWorn(packItem))}
         />
-        {line.worn && qty > 1 && (
-          <MenuRow title={t("packs.line.wearing", { wornQty, qty })}>
-            <Stepper
-              label={t("packs.line.wornQuantity")}
-              value={wornQty}
-              range={{ min: 1, max: qty }}
-              onChange={(value) => dispatch(changeQuantities(packItem, { wornQty: value }))}
-            />
-          </MenuRow>
-        )}
         <SwitchRow
           title={t("packs.weights.consumable")}
           subtitle={t("packs.line.consumableHint")}

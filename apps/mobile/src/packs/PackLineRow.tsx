@@ -73,7 +73,11 @@ export const PackLineRow = memo(function PackLineRow({ line }: { line: PackLine 
             color="textSecondary"
             onPress={openPanel}
           />
-          <Text variant="bodyStrong" isTabular style={styles.weight}>
+          <Text
+            variant="bodyStrong"
+            isTabular
+            style={[styles.weight, isCompact && styles.stackedWeight]}
+          >
             {formatWeight(getLineGrams(line), unitSystem)}
           </Text>
         </View>
@@ -89,9 +93,10 @@ const styles = StyleSheet.create({
   inlineRow: { flexDirection: "row", alignItems: "center" },
   inlineName: { flex: 1 },
   controls: { flexDirection: "row", alignItems: "center" },
+  // In the inline layout, Yoga would let a growing child take the name's width.
+  stackedWeight: { flexGrow: 1 },
   stackedControls: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   weight: {
-    flexGrow: 1,
     minWidth: WEIGHT_COLUMN_WIDTH,
     paddingLeft: spacing.xs,
     textAlign: "right",

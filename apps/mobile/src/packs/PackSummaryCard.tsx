@@ -2,7 +2,6 @@ import {
   calculateCategoryWeights,
   calculatePackTotals,
   formatExactWeight,
-  formatWeight,
   getWeightParts,
 } from "@tareline/core";
 import { type ReactNode, useState } from "react";
@@ -11,7 +10,6 @@ import { StyleSheet } from "react-native";
 import { Card } from "@/components/Card";
 import { CategoryBarChart } from "@/components/charts/CategoryBarChart";
 import { Touchable } from "@/components/controls/Touchable";
-import { FigureTile } from "@/components/FigureTile";
 import { HeroFigure } from "@/components/HeroFigure";
 import { Row } from "@/components/layout/Flex";
 import { Text } from "@/components/Text";
@@ -20,6 +18,7 @@ import { useAppSelector } from "@/store/hooks";
 import { selectUnitSystem } from "@/store/unitSystem";
 import { sizes, spacing } from "@/theme/tokens";
 import type { PackLine } from "./packSelectors";
+import { WeightTiles } from "./WeightTiles";
 
 const COLLAPSED_CATEGORY_COUNT = 4;
 
@@ -29,16 +28,6 @@ export function PackSummaryCard({ lines }: { lines: PackLine[] }): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const totals = calculatePackTotals(lines);
   const categoryWeights = calculateCategoryWeights(lines);
-
-  function renderTile(label: string, grams: number): ReactNode {
-    return (
-      <FigureTile
-        label={label}
-        value={formatWeight(grams, unitSystem)}
-        caption={formatExactWeight(grams, unitSystem)}
-      />
-    );
-  }
 
   return (
     <Card hasContours>
@@ -53,17 +42,7 @@ export function PackSummaryCard({ lines }: { lines: PackLine[] }): ReactNode {
         {...getWeightParts(totals.baseGrams, unitSystem)}
         caption={formatExactWeight(totals.baseGrams, unitSystem)}
       />
-      {/* The tiles wrap in pairs, so a narrow card shows a two by two grid. */}
-      <Row isWrapping>
-        <Row style={styles.tilePair}>
-          {renderTile(t("packs.weights.total"), totals.totalGrams)}
-          {renderTile(t("packs.weights.pack"), totals.packGrams)}
-        </Row>
-        <Row style={styles.tilePair}>
-          {renderTile(t("packs.weights.worn"), totals.wornGrams)}
-          {renderTile(t("packs.weights.consumable"), totals.consumableGrams)}
-        </Row>
-      </Row>
+      <WeightTiles totals={totals} unitSystem={unitSystem} />
       <CategoryBarChart
         weights={isExpanded ? categoryWeights : categoryWeights.slice(0, COLLAPSED_CATEGORY_COUNT)}
         unitSystem={unitSystem}
@@ -88,7 +67,6 @@ export function PackSummaryCard({ lines }: { lines: PackLine[] }): ReactNode {
 // The negative margins cancel the padding of the 44-point touch targets.
 const styles = StyleSheet.create({
   heading: { marginTop: -spacing.sm, marginBottom: -spacing.xl, zIndex: 1 },
-  tilePair: { flexGrow: 1, alignSelf: "stretch" },
   expandButton: {
     minHeight: sizes.touchTarget,
     justifyContent: "center",

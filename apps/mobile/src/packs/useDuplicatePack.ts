@@ -3,9 +3,12 @@ import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
 import { useTierLimit } from "@/billing/limits";
+import { useToast } from "@/components/overlays/ToastProvider";
 import { useDialogs } from "@/components/overlays/useDialogs";
 import { truncateText } from "@/lib/truncateText";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useAppSelector } from "@/store/hooks";
+import { selectVisibleRecord } from "@/store/recordSelectors";
+import { useAccount } from "@/sync/AccountProvider";
 import { formatDateRange } from "@/trips/tripDates";
 import { selectTrips } from "@/trips/tripSelectors";
 import { duplicatePack } from "./packActions";
@@ -13,15 +16,21 @@ import { duplicatePack } from "./packActions";
 /** Returns the function that asks for a trip, copies `pack` into it and opens the copy. */
 export function useDuplicatePack(pack: Pack): () => void {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { store } = useAccount();
+  const showToast = useToast();
   const { showMenu } = useDialogs();
   const { runWithinLimit } = useTierLimit("pack");
   const trips = useAppSelector(selectTrips);
 
   function duplicateIntoTrip(tripId: string): void {
+    // Another device can delete the trip while the menu is open.
+    if (!selectVisibleRecord(store.getState(), "trip", tripId)) {
+      showToast({ message: t("common.recordDeleted", { type: t("common.recordTypes.trip") }) });
+      return;
+    }
     const suffix = tripId === pack.tripId ? t("packs.duplicate.nameSuffix") : "";
     const name = truncateText(pack.name, MAX_NAME_LENGTH - suffix.length) + suffix;
-    const copyId = dispatch(duplicatePack(pack, tripId, name));
+    const copyId = store.dispatch(duplicatePack(pack, tripId, name));
     router.replace(`/packs/${copyId}`);
   }
 

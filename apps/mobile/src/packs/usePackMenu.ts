@@ -3,22 +3,20 @@ import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
 import { useDialogs } from "@/components/overlays/useDialogs";
 import { useCsvExport } from "@/csv/useCsvExport";
-import type { SortOrder } from "@/gear/gearFilter";
 import { useContainerMenuItems } from "@/gear/useContainerMenuItems";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { packSortOrderToggled, selectArePacksSortedByWeight } from "@/store/preferencesSlice";
 import { useDuplicatePack } from "./useDuplicatePack";
 
 /** Returns the function that opens the Pack Editor's menu. */
-export function usePackMenu(
-  pack: Pack,
-  sortOrder: SortOrder,
-  onSortOrderChange: (sortOrder: SortOrder) => void,
-): () => void {
+export function usePackMenu(pack: Pack): () => void {
   const { t } = useTranslation();
   const { renameItem, deleteItem } = useContainerMenuItems(pack);
   const startDuplication = useDuplicatePack(pack);
   const { exportPack } = useCsvExport();
   const { showMenu } = useDialogs();
-  const nextSortOrder = sortOrder === "name" ? "weight" : "name";
+  const dispatch = useAppDispatch();
+  const nextSortOrder = useAppSelector(selectArePacksSortedByWeight) ? "name" : "weight";
 
   return () =>
     showMenu({
@@ -28,7 +26,7 @@ export function usePackMenu(
         {
           icon: "swap-vertical",
           title: t(`packs.sortBy.${nextSortOrder}`),
-          onPress: () => onSortOrderChange(nextSortOrder),
+          onPress: () => dispatch(packSortOrderToggled()),
         },
         { icon: "content-copy", title: t("packs.duplicate.action"), onPress: startDuplication },
         {

@@ -35,7 +35,7 @@ export function ShareScreen({ pack }: { pack: Pack }): ReactNode {
 
   return (
     <SheetScreen title={t("share.title")}>
-      <ScrollContent nestedScrollEnabled>
+      <ScrollContent>
         <PackPreview pack={pack} />
         {renderLinkState()}
         {hasRevocationFailed && <Notice color="danger" message={t("share.stop.failed")} />}

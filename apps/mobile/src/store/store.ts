@@ -8,6 +8,7 @@ import {
 } from "@reduxjs/toolkit";
 import type { LocalCopy } from "./localCopy";
 import { localCopySlice } from "./localCopySlice";
+import { preferencesSlice } from "./preferencesSlice";
 import { syncStatusSlice } from "./syncStatusSlice";
 
 export interface ThunkDependencies {
@@ -16,7 +17,7 @@ export interface ThunkDependencies {
   generateId(): string;
 }
 
-const rootReducer = combineSlices(localCopySlice, syncStatusSlice);
+const rootReducer = combineSlices(localCopySlice, preferencesSlice, syncStatusSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;

@@ -3,9 +3,19 @@ import { colors, sizes } from "@/theme/tokens";
 import { Icon } from "../Icon";
 
 /** The tick box of a row that has the `checkbox` or `radio` role. */
-export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
+export function CheckMark({
+  isChecked,
+  isDisabled,
+}: {
+  isChecked: boolean;
+  isDisabled?: boolean;
+}): ReactNode {
   return isChecked ? (
-    <Icon name="check-circle" color={colors.accent} size={sizes.largeIcon} />
+    <Icon
+      name="check-circle"
+      color={isDisabled ? colors.iconInactive : colors.accent}
+      size={sizes.largeIcon}
+    />
   ) : (
     <Icon name="circle-outline" color={colors.iconInactive} size={sizes.largeIcon} />
   );

@@ -42,5 +42,9 @@ export function TopBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: sizes.touchTarget + 2 * spacing.md, paddingHorizontal: spacing.gutter },
+  bar: {
+    minHeight: sizes.touchTarget + 2 * spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -42,7 +42,6 @@ export function List<Item>({
       ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      nestedScrollEnabled
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
       refreshControl={refreshControl}

@@ -44,6 +44,8 @@ export function SwipeToRemove({
   return (
     <Swipeable
       ref={swipeableRef}
+      // The screen's edge is left to the swipe-back gesture.
+      hitSlop={{ left: -spacing.xxl }}
       overshootRight={false}
       renderRightActions={renderAction}
       childrenContainerStyle={styles.content}

@@ -15,7 +15,7 @@ interface Toast {
 }
 
 const DURATION_MS = 3500;
-const DURATION_WITH_ACTION_MS = 8000;
+const DURATION_WITH_ACTION_MS = 6000;
 
 const ToastContext = createContext<((toast: Toast) => void) | null>(null);
 

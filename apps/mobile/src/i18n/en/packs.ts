@@ -18,6 +18,7 @@ export const packs = {
     consumable: "Consumable",
   },
   baseAndTotal: "Base {{base}} · Total {{total}}",
+  baseAndTotal_compact: "Base {{base}}\nTotal {{total}}",
   cardTotal: "total {{weight}}",
   cardBase: "base",
   showAllCategories: "Show all {{count}} categories",
