@@ -11,6 +11,7 @@ import { useIsCompact } from "@/components/layout/useIsCompact";
 import { Text } from "@/components/Text";
 import { joinDetails } from "@/lib/joinDetails";
 import { colors, sizes, spacing } from "@/theme/tokens";
+import { findExcessiveDailyDistance } from "@/trips/tripSection";
 import { useCalorieEstimate } from "./useCalorieEstimate";
 
 /** The Pack Editor's link to the Calories screen. */
@@ -18,10 +19,11 @@ export function CaloriesRow({ pack }: { pack: Pack }): ReactNode {
   const { t } = useTranslation();
   const isPro = useIsPro();
   const isCompact = useIsCompact();
-  const { profile, estimate } = useCalorieEstimate(pack);
+  const { trip, profile, estimate } = useCalorieEstimate(pack);
 
   function getStatusText(): string {
     if (!isPro) return t("billing.proTag");
+    if (trip && findExcessiveDailyDistance(trip) !== null) return t("calories.checkDistance");
     return estimate ? t("calories.dailyAmount", { kcal: estimate.dailyKcal }) : t("calories.setUp");
   }
 

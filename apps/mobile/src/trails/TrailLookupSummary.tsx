@@ -16,6 +16,7 @@ export function TrailLookupSummary({
   trail,
   filledFields,
   hasTemperatureConflict,
+  isGainScaled,
 }: TrailLookupResult): ReactNode {
   const { t } = useTranslation();
   const title = t("trails.result.title", { name: trail.name });
@@ -27,6 +28,7 @@ export function TrailLookupSummary({
   const explanation = [
     filledFields.length === 0 && t("trails.result.nothingFilled"),
     unknownFields && t("trails.result.unknownFields", { fields: unknownFields }),
+    isGainScaled && t("trails.result.scaledGain"),
     hasTemperatureConflict && t("trails.result.temperatureConflict"),
   ]
     .filter(Boolean)

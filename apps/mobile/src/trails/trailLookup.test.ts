@@ -29,6 +29,15 @@ describe("applyTrailLookup", () => {
     });
   });
 
+  it("gives a section its share of the trail's gain", async () => {
+    const { trip } = await applyLookup(
+      { distanceKm: 50 },
+      { distanceKm: 4000, elevationGainM: 120_000 },
+    );
+
+    expect(trip.elevationGainM).toBe(1500);
+  });
+
   it("keeps a zero that the user entered", async () => {
     const { trip } = await applyLookup({ elevationGainM: 0, tempMinC: 0 });
 

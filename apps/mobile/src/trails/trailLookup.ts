@@ -6,12 +6,15 @@ import { updateRecord } from "@/store/recordActions";
 import { selectVisibleRecord } from "@/store/recordSelectors";
 import type { AppThunk } from "@/store/store";
 import { hasOrderedTemperatures } from "@/trips/tripEdit";
+import { estimateSectionGain } from "@/trips/tripSection";
 
 export interface TrailLookupResult {
   trail: TrailDetail;
   filledFields: TrailField[];
   /** Whether a temperature stayed empty because it would have put the low above the high. */
   hasTemperatureConflict: boolean;
+  /** Whether the filled gain is the share of a section, and not the whole trail's. */
+  isGainScaled: boolean;
 }
 
 /** Returns the parameters of a lookup for `trip`, or null if it has no trail name. */
@@ -36,13 +39,19 @@ export function applyTrailLookup(
       tempMinC: trip.tempMinC ?? trail.tempMinC,
       tempMaxC: trip.tempMaxC ?? trail.tempMaxC,
     });
-    const source = hasTemperatureConflict ? { ...trail, tempMinC: null, tempMaxC: null } : trail;
+    const sectionGainM = estimateSectionGain(trail, trip.distanceKm);
+    const source = {
+      ...trail,
+      elevationGainM: sectionGainM ?? trail.elevationGainM,
+      ...(hasTemperatureConflict && { tempMinC: null, tempMaxC: null }),
+    };
     const filledFields = TRAIL_FIELDS.filter(
       (field) => trip[field] === null && source[field] !== null,
     );
     const filledValues = Object.fromEntries(filledFields.map((field) => [field, source[field]]));
     const autoFilled = [...new Set([...trip.autoFilled, ...filledFields])];
     dispatch(updateRecord("trip", tripId, { ...filledValues, autoFilled }));
-    return { trail, filledFields, hasTemperatureConflict };
+    const isGainScaled = sectionGainM !== null && filledFields.includes("elevationGainM");
+    return { trail, filledFields, hasTemperatureConflict, isGainScaled };
   };
 }

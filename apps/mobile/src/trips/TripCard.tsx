@@ -34,7 +34,8 @@ export function TripCard({ trip, todayDate }: { trip: Trip; todayDate: string })
 
   function getTimingText(): string {
     if (isPast) return formatTripDuration(trip);
-    if (trip.startDate <= todayDate) return t("trips.inProgress");
+    if (trip.startDate === todayDate) return t("trips.startsToday");
+    if (trip.startDate < todayDate) return t("trips.inProgress");
     return t("trips.startsIn", { count: countTripDays(todayDate, trip.startDate) - 1 });
   }
 

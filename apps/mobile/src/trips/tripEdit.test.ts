@@ -34,6 +34,27 @@ describe("completeTripChanges", () => {
     });
   });
 
+  it("keeps the auto-filled fields when only the trail name's case changes", () => {
+    const changes = completeTripChanges(trip, { trailName: "rae lakes loop" });
+
+    expect(changes.autoFilled).toEqual(["elevationGainM", "tempMinC"]);
+  });
+
+  it("scales an auto-filled gain with the distance", () => {
+    const changes = completeTripChanges({ ...trip, distanceKm: 100 }, { distanceKm: 10 });
+
+    expect(changes.elevationGainM).toBe(230);
+  });
+
+  it("leaves the user's own gain when the distance changes", () => {
+    const changes = completeTripChanges(
+      { ...trip, distanceKm: 100, autoFilled: [] },
+      { distanceKm: 10 },
+    );
+
+    expect(changes).toEqual({ distanceKm: 10, autoFilled: [] });
+  });
+
   it("keeps a value that is entered together with a new trail", () => {
     expect(
       completeTripChanges(trip, { trailName: "JMT", elevationGainM: 900 }).elevationGainM,

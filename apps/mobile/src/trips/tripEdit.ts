@@ -1,4 +1,4 @@
-import { countTripDays, isInRange, RANGES, type TrailField } from "@tareline/core";
+import { countTripDays, foldText, isInRange, RANGES, type TrailField } from "@tareline/core";
 import type { RecordFields } from "@/store/records";
 import type { DateRange } from "./tripDates";
 
@@ -33,25 +33,31 @@ export function resolveRangeConflicts(
 
 /**
  * Completes the user's `changes` with their effect on auto-filled fields. An edited field becomes
- * the user's own, and a value looked up for another trail or other dates is cleared.
+ * the user's own, a value looked up for another trail or other dates is cleared, and a looked-up
+ * gain stays in proportion to the distance.
  */
 export function completeTripChanges(trip: RecordFields<"trip">, changes: TripChanges): TripChanges {
   const editedTrip = { ...trip, ...changes };
-  const hasNewTrail = editedTrip.trailName !== trip.trailName;
+  const hasNewTrail = foldText(editedTrip.trailName ?? "") !== foldText(trip.trailName ?? "");
   const hasNewDates =
     editedTrip.startDate !== trip.startDate || editedTrip.endDate !== trip.endDate;
 
-  const clearedValues: TripChanges = {};
+  const derivedValues: TripChanges = {};
   const autoFilled: TrailField[] = [];
   for (const field of trip.autoFilled) {
     if (field in changes) continue;
     if (hasNewTrail || (hasNewDates && TEMPERATURE_FIELDS.includes(field))) {
-      clearedValues[field] = null;
+      derivedValues[field] = null;
     } else {
       autoFilled.push(field);
     }
   }
-  return { ...changes, ...clearedValues, autoFilled };
+  if (autoFilled.includes("elevationGainM") && changes.distanceKm && trip.distanceKm) {
+    const distanceRatio = changes.distanceKm / trip.distanceKm;
+    const gainM = Math.round((trip.elevationGainM ?? 0) * distanceRatio);
+    derivedValues.elevationGainM = Math.min(gainM, RANGES.elevationGainM.max);
+  }
+  return { ...changes, ...derivedValues, autoFilled };
 }
 
 /** Returns the fields of a one-day trip on `date` that has no trail details. */

@@ -3,6 +3,7 @@ export const calories = {
   unit: "kcal",
   amount: "{{kcal}} kcal",
   dailyAmount: "{{kcal, number}} kcal/day",
+  checkDistance: "Check the distance",
   setUp: "Set up",
   perDay: "Per day",
   wholeTrip: "Whole trip",

@@ -11,6 +11,7 @@ export const trails = {
     title: "Matched {{name}}",
     nothingFilled: "Nothing changed: a lookup fills only empty fields.",
     unknownFields: "Not known for this trail: {{fields}}.",
+    scaledGain: "Your distance is a section, so the gain is its share of the whole trail’s.",
     temperatureConflict:
       "One temperature was left empty, because it would have put the low above the high.",
     roughEstimate: "This trail’s figures are rough estimates. Check them against a guide or map.",

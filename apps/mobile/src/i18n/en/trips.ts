@@ -8,6 +8,7 @@ export const trips = {
     title: "No trips yet",
     message: "Plan a trip, then build a pack for it from your closet.",
   },
+  startsToday: "Today",
   startsIn_one: "Tomorrow",
   startsIn_other: "In {{count}} days",
   inProgress: "On the trail",
