@@ -1,9 +1,6 @@
-import { type Category, formatNumber } from "@tareline/core";
+import { type Category, formatNumber, MIN_TYPE_PRODUCT_COUNT } from "@tareline/core";
 import type { CategoryStat, WeightStat } from "@/api/schema.generated";
 import type { ColorName } from "@/theme/tokens";
-
-/** The threshold of `typeStat` in `GET /catalog/{id}`. */
-const MIN_TYPE_PRODUCT_COUNT = 5;
 
 /** Returns the statistics of `category`, or those of `productType` if it has enough products. */
 export function findWeightStat(

@@ -1,16 +1,21 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
+import { CENTS_PER_UNIT } from "@tareline/core";
 import type { GearItem } from "@/api/schema.generated";
 
-export const CENTS_PER_UNIT = 100;
+const getPriceFormat = weakMapMemoize(
+  (currency: string | null, decimalCount: number): Intl.NumberFormat =>
+    new Intl.NumberFormat("en-US", {
+      style: currency ? "currency" : "decimal",
+      currency: currency ?? undefined,
+      minimumFractionDigits: decimalCount,
+      maximumFractionDigits: decimalCount,
+    }),
+);
 
 /** Formats a price such as "$260" or "€4.50". Without a currency it is a plain number. */
 export function formatPrice(priceCents: number, currency: string | null): string {
   const decimalCount = priceCents % CENTS_PER_UNIT === 0 ? 0 : 2;
-  return (priceCents / CENTS_PER_UNIT).toLocaleString("en-US", {
-    style: currency ? "currency" : "decimal",
-    currency: currency ?? undefined,
-    minimumFractionDigits: decimalCount,
-    maximumFractionDigits: decimalCount,
-  });
+  return getPriceFormat(currency, decimalCount).format(priceCents / CENTS_PER_UNIT);
 }
 
 /** Formats a price for a text field or a CSV cell, such as "4.50". Null gives an empty string. */

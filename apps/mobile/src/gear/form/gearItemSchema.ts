@@ -1,5 +1,6 @@
 import {
   CATEGORIES,
+  CENTS_PER_UNIT,
   formatNumber,
   GRAMS_PER_UNIT,
   isInRange,
@@ -21,7 +22,7 @@ import {
 } from "@/components/forms/fieldSchemas";
 import { i18n } from "@/i18n";
 import type { RecordFields } from "@/store/records";
-import { CENTS_PER_UNIT, formatPriceAmount } from "../prices";
+import { formatPriceAmount } from "../prices";
 
 export type GearItemValues = RecordFields<"gearItem">;
 

@@ -1,5 +1,4 @@
-import { isInRange, RANGES, roundTo } from "@tareline/core";
-import { CENTS_PER_UNIT } from "@/gear/prices";
+import { CENTS_PER_UNIT, isInRange, RANGES, roundTo } from "@tareline/core";
 import { getCell, hasValue } from "../cells";
 import { parseCurrency } from "../currencies";
 import { parseDecimal } from "../numbers";
