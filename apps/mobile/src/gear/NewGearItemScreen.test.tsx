@@ -1,9 +1,26 @@
-import { fillFields, pressButton, renderApp } from "@test/renderApp";
+import { fillFields, pressButton, pressControl, renderApp } from "@test/renderApp";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 const path = "/items/new";
 
 describe("New item", () => {
+  it("suggests a category from the product's name", async () => {
+    await renderApp({ path });
+
+    await fillFields({ Product: "Tent stakes" });
+
+    expect(screen.getByRole("radio", { name: "Shelter" })).toBeChecked();
+  });
+
+  it("keeps the category that the user chose", async () => {
+    await renderApp({ path });
+    await pressControl("radio", "Pack");
+
+    await fillFields({ Product: "Tent stakes" });
+
+    expect(screen.getByRole("radio", { name: "Pack" })).toBeChecked();
+  });
+
   it("stores ounces as grams", async () => {
     const { memoryApi } = await renderApp({ path, unitPref: "imperial" });
 

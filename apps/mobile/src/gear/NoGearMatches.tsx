@@ -1,16 +1,27 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StateMessage } from "@/components/StateMessage";
-import type { GearFilter } from "./gearFilter";
+import { useAppSelector } from "@/store/hooks";
+import { filterGearItems, type GearFilter } from "./gearFilter";
+import { selectGearItems } from "./gearSelectors";
 
 export function NoGearMatches({ filter }: { filter: GearFilter }): ReactNode {
   const { t } = useTranslation();
+  const allItems = useAppSelector(selectGearItems);
   if (filter.query !== "" || filter.category !== null) {
+    const otherCount = filterGearItems(allItems, {
+      ...filter,
+      isWishlist: !filter.isWishlist,
+    }).length;
     return (
       <StateMessage
         icon="magnify"
         title={t("gear.noResults.title")}
-        message={t("gear.noResults.message")}
+        message={
+          otherCount > 0
+            ? t(`gear.noResults.${filter.isWishlist ? "owned" : "wishlist"}`, { count: otherCount })
+            : t("gear.noResults.message")
+        }
       />
     );
   }

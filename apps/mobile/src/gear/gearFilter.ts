@@ -12,9 +12,14 @@ export interface GearFilter {
 export const SORT_ORDERS = ["name", "weight"] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
+/** Omits the punctuation inside names, so that "xmid" finds "X-Mid". */
+function toSearchText(text: string): string {
+  return foldText(text).replace(/[-'’]/g, "");
+}
+
 /** Returns an item's folded text. It starts with the title, so it is also the key for sorting by name. */
 const getSearchText = weakMapMemoize((item: GearItem): string =>
-  foldText(`${getGearTitle(item)}\n${item.brand}\n${item.notes ?? ""}`),
+  toSearchText(`${getGearTitle(item)}\n${item.brand}\n${item.notes ?? ""}`),
 );
 
 /** Returns the items that contain every word of the query, ignoring case and accents. */
@@ -25,7 +30,7 @@ export function filterGearItems(
   let matches = items.filter(
     (item) => item.isWishlist === isWishlist && (category === null || item.category === category),
   );
-  for (const word of foldText(query).match(/\S+/g) ?? []) {
+  for (const word of toSearchText(query).match(/\S+/g) ?? []) {
     matches = matches.filter((item) => getSearchText(item).includes(word));
   }
   return matches;

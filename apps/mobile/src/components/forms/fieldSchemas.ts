@@ -12,11 +12,13 @@ import {
 import { z } from "zod";
 import { i18n } from "@/i18n";
 
-/** Trimmed text of at most `maxLength` characters, without the NUL characters that the server rejects. */
+const ZERO_WIDTH_SPACE = "\u200b";
+
+/** Trimmed text of at most `maxLength` characters, without NUL (which the server rejects) or invisible spaces. */
 export function buildTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((text) => text.replaceAll("\0", ""))
+    .overwrite((text) => text.replaceAll("\0", "").replaceAll(ZERO_WIDTH_SPACE, ""))
     .trim()
     .max(maxLength, i18n.t("common.errors.tooLong", { maxLength }));
 }

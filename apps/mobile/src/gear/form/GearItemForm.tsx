@@ -18,6 +18,7 @@ import {
   WEIGHT_INPUT_UNITS,
 } from "./gearItemSchema";
 import { PriceField } from "./PriceField";
+import { ProductField } from "./ProductField";
 import { useCatalogFill } from "./useCatalogFill";
 
 interface GearItemFormProps {
@@ -70,13 +71,7 @@ export function GearItemForm({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField
-        form={form}
-        name="product"
-        nextName="weightGrams"
-        label={t("gear.fields.product")}
-        autoCorrect={false}
-      />
+      <ProductField form={form} />
       <FieldRow>
         <TextField
           form={form}

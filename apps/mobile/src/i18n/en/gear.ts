@@ -13,7 +13,14 @@ export const gear = {
     message: "Add your first item, or bring in a list from LighterPack or a spreadsheet.",
     import: "Import",
   },
-  noResults: { title: "No matching gear", message: "Try other words, or change the filters." },
+  noResults: {
+    title: "No matching gear",
+    message: "Try other words, or change the filters.",
+    owned_one: "There’s {{count}} match under Owned.",
+    owned_other: "There are {{count, number}} matches under Owned.",
+    wishlist_one: "There’s {{count}} match under Wishlist.",
+    wishlist_other: "There are {{count, number}} matches under Wishlist.",
+  },
   noWishlist: {
     title: "Your wishlist is empty",
     message: "Gear you want but don’t own yet shows up here.",
