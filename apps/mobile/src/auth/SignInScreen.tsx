@@ -15,7 +15,7 @@ import { ProviderButtons } from "./ProviderButtons";
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const authState = useAuthState();
-  const hasSessionExpired = authState.status === "signedOut" && authState.hasSessionExpired;
+  const reason = authState.status === "signedOut" ? authState.reason : null;
 
   return (
     <Screen hasContours>
@@ -29,7 +29,10 @@ export function SignInScreen(): ReactNode {
             {t("auth.tagline")}
           </Text>
         </Column>
-        {hasSessionExpired && <Notice message={t("auth.sessionExpired")} />}
+        {reason === "sessionExpired" && <Notice message={t("auth.sessionExpired")} />}
+        {reason === "accountDeleted" && (
+          <Notice color="accent" icon="check-circle-outline" message={t("auth.accountDeleted")} />
+        )}
         <EmailForm />
         <ProviderButtons />
       </ScrollContent>

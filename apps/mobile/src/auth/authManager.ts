@@ -10,9 +10,11 @@ import {
 } from "@/store/persistence/userStorage";
 import { type Account, type AccountDependencies, openAccount } from "@/sync/account";
 
+type SignOutReason = "noSession" | "sessionExpired" | "accountDeleted";
+
 export type AuthState =
   | { status: "loading" }
-  | { status: "signedOut"; hasSessionExpired: boolean }
+  | { status: "signedOut"; reason: SignOutReason }
   | { status: "signedIn"; account: Account };
 
 export interface AuthManager {
@@ -56,18 +58,15 @@ export function createAuthManager(
 
   async function openSession(session: Session): Promise<void> {
     const account: Account = await openAccount(dependencies, session, () => {
-      enqueueTransition(() => closeSession(account, { hasSessionExpired: true }));
+      enqueueTransition(() => closeSession(account, "sessionExpired"));
     });
     setState({ status: "signedIn", account });
   }
 
-  async function closeSession(
-    account: Account,
-    cause: { hasSessionExpired: boolean },
-  ): Promise<void> {
+  async function closeSession(account: Account, reason: SignOutReason): Promise<void> {
     // A late 401 for an earlier sign-in must not end the current one.
     if (state.status !== "signedIn" || state.account !== account) return;
-    setState({ status: "signedOut", ...cause });
+    setState({ status: "signedOut", reason });
     await account.persistor.stopPersisting();
     if (account.store.getState().syncStatus.hasStorageFailed) unsavedAccount = account;
     // A failure must not prevent the caller from revoking the token and removing the records.
@@ -92,7 +91,7 @@ export function createAuthManager(
         const text = await tokenStorage.readValue().catch(() => null);
         const session = sessionSchema.safeParse(parseJson(text)).data;
         if (session) await openSession(session);
-        else setState({ status: "signedOut", hasSessionExpired: false });
+        else setState({ status: "signedOut", reason: "noSession" });
       }),
 
     signIn: (session) =>
@@ -107,7 +106,7 @@ export function createAuthManager(
 
     signOut: (account) =>
       enqueueTransition(async () => {
-        await closeSession(account, { hasSessionExpired: false });
+        await closeSession(account, "noSession");
         // Offline, revocation fails. The token then exists nowhere, and expires on the server.
         revokeSession(account.api).catch(() => undefined);
         // During the sync that precedes a sign-out, a 401 and a new sign-in can replace `account`.
@@ -118,9 +117,9 @@ export function createAuthManager(
     async deleteAccount(account) {
       await deleteAccount(account.api);
       await enqueueTransition(async () => {
-        await closeSession(account, { hasSessionExpired: false });
+        await closeSession(account, "accountDeleted");
         // The 401 of a concurrent request can arrive first, and close the session as expired.
-        if (state.status === "signedOut") setState({ ...state, hasSessionExpired: false });
+        if (state.status === "signedOut") setState({ ...state, reason: "accountDeleted" });
         if (unsavedAccount === account) unsavedAccount = null;
         await removeUserData(keyValueStorage, account.user.id);
       });

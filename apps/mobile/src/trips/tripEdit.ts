@@ -1,6 +1,7 @@
 import { countTripDays, foldText, isInRange, RANGES, type TrailField } from "@tareline/core";
 import type { RecordFields } from "@/store/records";
 import type { DateRange } from "./tripDates";
+import { estimateSectionGain } from "./tripSection";
 
 type TripChanges = Partial<RecordFields<"trip">>;
 type TemperatureRange = Pick<RecordFields<"trip">, "tempMinC" | "tempMaxC">;
@@ -34,7 +35,7 @@ export function resolveRangeConflicts(
 /**
  * Completes the user's `changes` with their effect on auto-filled fields. An edited field becomes
  * the user's own, a value looked up for another trail or other dates is cleared, and a looked-up
- * gain stays in proportion to the distance.
+ * gain shrinks with a distance that becomes a section.
  */
 export function completeTripChanges(trip: RecordFields<"trip">, changes: TripChanges): TripChanges {
   const editedTrip = { ...trip, ...changes };
@@ -52,10 +53,9 @@ export function completeTripChanges(trip: RecordFields<"trip">, changes: TripCha
       autoFilled.push(field);
     }
   }
-  if (autoFilled.includes("elevationGainM") && changes.distanceKm && trip.distanceKm) {
-    const distanceRatio = changes.distanceKm / trip.distanceKm;
-    const gainM = Math.round((trip.elevationGainM ?? 0) * distanceRatio);
-    derivedValues.elevationGainM = Math.min(gainM, RANGES.elevationGainM.max);
+  const sectionGainM = estimateSectionGain(trip, editedTrip.distanceKm);
+  if (sectionGainM !== null && autoFilled.includes("elevationGainM")) {
+    derivedValues.elevationGainM = sectionGainM;
   }
   return { ...changes, ...derivedValues, autoFilled };
 }

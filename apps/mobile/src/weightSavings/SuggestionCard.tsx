@@ -75,7 +75,7 @@ function SuggestionHeading({ suggestion }: { suggestion: Suggestion }): ReactNod
     <Row gap="md">
       <CategoryTile category={gearItem.category} />
       <Column gap="xxs" isFlexible>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
+        <Text variant="caption" color="textMuted" numberOfLines={2}>
           {t("weightSavings.insteadOf", { name: getGearTitle(gearItem) })}
         </Text>
         <Text variant="row">{getGearTitle(record)}</Text>

@@ -10,8 +10,7 @@ import { StateMessage } from "@/components/StateMessage";
 import { useAnnouncement } from "@/components/useAnnouncement";
 import { describeReason } from "../import/describeReason";
 import { HeadlineCard } from "./HeadlineCard";
-import type { ImportFile } from "./ImportFileProvider";
-import { useFilePicker } from "./useFilePicker";
+import type { FilePicker } from "./useFilePicker";
 
 const SOURCES = [
   { name: "lighterPack", icon: "feather" },
@@ -20,9 +19,8 @@ const SOURCES = [
 ] as const;
 
 /** Asks for a file: with instructions at first, and with the cause after a refusal. */
-export function FileStep({ onOpen }: { onOpen(file: ImportFile): void }): ReactNode {
+export function FileStep({ refusal, isPicking, pickFile }: FilePicker): ReactNode {
   const { t } = useTranslation();
-  const { refusal, isPicking, pickFile } = useFilePicker(onOpen);
   const refusalMessage = refusal ? describeReason(refusal) : undefined;
   useAnnouncement(refusalMessage);
 

@@ -9,16 +9,24 @@ import { FileStep } from "./FileStep";
 import { useImportFile } from "./ImportFileProvider";
 import { PreviewStep } from "./PreviewStep";
 import { SummaryStep } from "./SummaryStep";
+import { type FilePicker, useFilePicker } from "./useFilePicker";
 import type { ImportResult } from "./useImportSelection";
 import { useImportSession } from "./useImportSession";
 
 export function ImportScreen(): ReactNode {
   const { t } = useTranslation();
-  const { closeFile } = useImportFile();
+  const { openFile, closeFile } = useImportFile();
+  const filePicker = useFilePicker(openFile);
   const session = useImportSession();
   const subtitle = session
     ? joinDetails(session.fileName, t(`csv.formats.${session.preview.format}`))
     : undefined;
+
+  function replaceFile(): void {
+    closeFile();
+    filePicker.pickFile();
+  }
+
   return (
     <Screen>
       <TopBar title={t("csv.title")} subtitle={subtitle}>
@@ -26,17 +34,17 @@ export function ImportScreen(): ReactNode {
           <IconButton
             icon="folder-open-outline"
             label={t("csv.file.chooseAnother")}
-            onPress={closeFile}
+            onPress={replaceFile}
           />
         )}
       </TopBar>
-      <CurrentStep />
+      <CurrentStep filePicker={filePicker} />
     </Screen>
   );
 }
 
-function CurrentStep(): ReactNode {
-  const { openFile, closeFile } = useImportFile();
+function CurrentStep({ filePicker }: { filePicker: FilePicker }): ReactNode {
+  const { closeFile } = useImportFile();
   const session = useImportSession();
   const [result, setResult] = useState<ImportResult | null>(null);
 
@@ -50,7 +58,7 @@ function CurrentStep(): ReactNode {
   // Rows are matched against the closet, so importing into a partial one would duplicate gear.
   return (
     <FirstPullGate>
-      <FileStep onOpen={openFile} />
+      <FileStep {...filePicker} />
     </FirstPullGate>
   );
 }

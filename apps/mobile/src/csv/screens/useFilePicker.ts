@@ -5,7 +5,7 @@ import { checkFileSize, readTable } from "../import/readTable";
 import type { Refusal } from "../import/reasons";
 import type { ImportFile } from "./ImportFileProvider";
 
-interface FilePicker {
+export interface FilePicker {
   /** Why the last picked file cannot be imported. */
   refusal: Refusal | null;
   isPicking: boolean;

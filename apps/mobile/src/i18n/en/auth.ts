@@ -1,6 +1,7 @@
 export const auth = {
   tagline: "Know what your pack weighs before you lift it.",
   sessionExpired: "Please sign in again. Your unsynced changes are still on this phone.",
+  accountDeleted: "Your account has been deleted.",
   email: "Email address",
   invalidEmail: "Enter an email address like name@example.com",
   sendCode: "Email me a code",

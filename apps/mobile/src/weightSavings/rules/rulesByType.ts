@@ -3,7 +3,6 @@ import {
   batteryCapacityRule,
   brightnessRule,
   fullVolumeRule,
-  headlampRule,
   optionalVolumeRule,
   outputPowerRule,
   personCapacityRule,
@@ -103,7 +102,7 @@ const TYPE_RULES = {
   hiking_boots: [pairRule, fitRule],
   sandals: [pairRule, fitRule],
 
-  headlamp: [headlampRule],
+  headlamp: [brightnessRule],
   flashlight: [brightnessRule],
   lantern: [brightnessRule],
   power_bank: [batteryCapacityRule],

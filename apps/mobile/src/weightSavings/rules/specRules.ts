@@ -3,7 +3,6 @@ import { readSpec } from "./readSpec";
 import type { MatchResult, NumericSpec, Rule, Source } from "./types";
 
 const MIN_VOLUME_RATIO = 0.9;
-const NIGHT_HIKING_LUMENS = 300;
 
 function isAtLeast(value: number, currentValue: number): boolean {
   return value >= currentValue;
@@ -53,18 +52,4 @@ export const optionalVolumeRule: Rule = {
   criterion: "volumeL",
   createMatcher: (current, context) =>
     readSpec(current, "volumeL") ? volumeRule.createMatcher(current, context) : returnMatch,
-};
-
-/** Peak output above `NIGHT_HIKING_LUMENS` lasts minutes, so an alternative need not equal it. */
-export const headlampRule: Rule = {
-  criterion: "lumens",
-  createMatcher(current, { source }) {
-    const currentLumens = readSpec(current, "lumens")?.value ?? NIGHT_HIKING_LUMENS;
-    const minLumens = Math.min(currentLumens, NIGHT_HIKING_LUMENS);
-    return (alternative) => {
-      const reading = readSpec(alternative, "lumens");
-      if (!reading) return getMissingSpecResult(source);
-      return reading.value >= minLumens ? "match" : "mismatch";
-    };
-  },
 };
