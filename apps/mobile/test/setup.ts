@@ -7,6 +7,9 @@ jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
 
+// jest-expo's mock of this native module lacks its Android function.
+jest.mock("expo-haptics");
+
 // FlashList's own Jest setup is broken in 2.0.2. These sizes make it render a phone's worth of rows.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
