@@ -1,4 +1,4 @@
-import { RECORD_TYPES } from "@tareline/core";
+import { RECORD_TYPES, type RecordType } from "@tareline/core";
 import { and, eq, isNotNull, or } from "drizzle-orm";
 import type { Database } from "../../db/client";
 import { packs, trips } from "../../db/schema/records";
@@ -35,15 +35,25 @@ export function pushRecords(
           acceptedRecords.push(record);
         }
       }
-      if (acceptedRecords.length === 0) continue;
-
-      await upsertRecords(context, type, acceptedRecords);
-      if (type === "trip" || type === "pack") await clearSlugsOfDeletedPacks(context);
-      const acceptedIds = acceptedRecords.map((record) => record.id);
-      storedRecords.push(...(await readRecords(context, type, acceptedIds)));
+      storedRecords.push(...(await storeRecords(context, type, acceptedRecords)));
     }
     return { records: storedRecords, rejectedRecords, serverTime: new Date().toISOString() };
   });
+}
+
+/** Writes `records`, which all have `type`, and returns the stored row of each. */
+async function storeRecords(
+  context: WriteContext,
+  type: RecordType,
+  records: SyncRecord[],
+): Promise<SyncRecord[]> {
+  if (records.length === 0) return [];
+  const writtenRecords = await upsertRecords(context, type, records);
+  if (type === "trip" || type === "pack") await clearSlugsOfDeletedPacks(context);
+  else if (writtenRecords.length === records.length) return writtenRecords;
+
+  const ids = records.map((record) => record.id);
+  return readRecords(context, type, ids);
 }
 
 /** Ends the sharing of deleted packs and of the packs of deleted trips, so a restore is private. */

@@ -39,12 +39,15 @@ export async function findOrphanRecords(
   return new Set(records.filter((record) => hasMissingParent(record, storedKeys)));
 }
 
-/** Writes each of `records` that is later than its stored row. A tie keeps the row, so retries are idempotent. */
+/**
+ * Writes each of `records` that is later than its stored row, and returns the written rows.
+ * A tie keeps the stored row, so retries are idempotent.
+ */
 export async function upsertRecords(
   context: WriteContext,
   type: RecordType,
   records: SyncRecord[],
-): Promise<void> {
+): Promise<SyncRecord[]> {
   const table = RECORD_TABLES[type];
   // Only the share routes set `shareSlug`: a push inserts null and preserves the stored value.
   const rows = records.map((record) => ({
@@ -53,12 +56,14 @@ export async function upsertRecords(
     userId: context.userId,
     revision: context.allocateRevision(),
   }));
-  await context.transaction
+  const writtenRows = await context.transaction
     .insert(table)
     .values(rows)
     .onConflictDoUpdate({
       target: [table.userId, table.id],
       set: buildUpsertSet(table, ["userId", "id", "shareSlug"]),
       setWhere: sql`excluded.updated_at > ${table.updatedAt}`,
-    });
+    })
+    .returning();
+  return writtenRows.map((row) => toSyncRecord(type, row));
 }
