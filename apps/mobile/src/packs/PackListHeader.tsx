@@ -24,7 +24,7 @@ export function PackListHeader({ pack, lines }: { pack: Pack; lines: PackLine[] 
       <PackSummaryCard lines={lines} />
       <CaloriesRow pack={pack} />
       <Row isWrapping isJustified style={styles.footer}>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" style={styles.summary}>
           {joinDetails(t("common.itemCount", { count: lines.length }), formatCost(lines))}
         </Text>
         <Row>
@@ -41,5 +41,7 @@ export function PackListHeader({ pack, lines }: { pack: Pack; lines: PackLine[] 
 }
 
 const styles = StyleSheet.create({
+  // The summary wraps to two lines before it pushes the buttons to a row of their own.
+  summary: { flexGrow: 1, flexBasis: "22%" },
   footer: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });
