@@ -1,6 +1,6 @@
 import { calculatePackTotals, formatWeight } from "@tareline/core";
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { Pack } from "@/api/schema.generated";
 import { Button } from "@/components/controls/Button";
@@ -21,7 +21,8 @@ import { usePackMenu } from "./usePackMenu";
 
 export function PackEditorScreen({ pack }: { pack: Pack }): ReactNode {
   const { t } = useTranslation();
-  const lines = usePackLines(pack.id);
+  // The control that the user tapped renders first, and the list follows in a later frame.
+  const lines = useDeferredValue(usePackLines(pack.id));
   const unitSystem = useAppSelector(selectUnitSystem);
   const tripName = useAppSelector((state) => selectVisibleRecord(state, "trip", pack.tripId)?.name);
   const isCompact = useIsCompact();

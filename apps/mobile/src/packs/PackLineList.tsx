@@ -1,5 +1,5 @@
 import { formatWeight, getLineGrams, sumBy } from "@tareline/core";
-import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { memo, type ReactElement, type ReactNode, useCallback, useMemo } from "react";
 import type { Pack } from "@/api/schema.generated";
 import { CategoryList } from "@/components/lists/CategoryList";
 import { useAppSelector } from "@/store/hooks";
@@ -23,7 +23,7 @@ function renderLine(line: PackLine): ReactElement {
   return <PackLineRow line={line} />;
 }
 
-export function PackLineList({
+export const PackLineList = memo(function PackLineList({
   pack,
   lines,
   onSummaryVisibilityChange,
@@ -55,4 +55,4 @@ export function PackLineList({
       }
     />
   );
-}
+});

@@ -42,6 +42,6 @@ export function PackListHeader({ pack, lines }: { pack: Pack; lines: PackLine[] 
 
 const styles = StyleSheet.create({
   // The summary wraps to two lines before it pushes the buttons to a row of their own.
-  summary: { flexGrow: 1, flexBasis: "22%" },
+  summary: { flexGrow: 1, flexBasis: "28%" },
   footer: { marginTop: -spacing.xs, marginBottom: -spacing.sm },
 });

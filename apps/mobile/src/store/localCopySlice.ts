@@ -1,12 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { getRecordKey, type RecordReference } from "@tareline/core";
-import { enableMapSet } from "immer";
+import { enableMapSet, setAutoFreeze } from "immer";
 import { shallowEqual } from "react-redux";
 import type { Entitlement, PullResponse, PushResponse, SyncRecord } from "@/api/schema.generated";
 import { INITIAL_CHECKPOINT, type LocalCopy, resetCursor } from "./localCopy";
 import { createRecordTables, setRecord } from "./records";
 
 enableMapSet();
+// Freezing would visit every record of a table on each edit.
+setAutoFreeze(false);
 
 const initialState: LocalCopy = {
   records: createRecordTables(),
