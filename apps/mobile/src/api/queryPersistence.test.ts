@@ -8,6 +8,11 @@ import { createMemoryStorage } from "@test/memoryStorage";
 import type { KeyValueStorage } from "@/services/types";
 import { createPersistOptions, PERSISTED_KEY_PREFIX } from "./queryPersistence";
 
+/** Garbage collection is off, because its timers would outlive the test. */
+function createQueryClient() {
+  return new QueryClient({ defaultOptions: { queries: { gcTime: Number.POSITIVE_INFINITY } } });
+}
+
 const PRODUCTS_KEY = [PERSISTED_KEY_PREFIX, "products"];
 const STATS_KEY = [PERSISTED_KEY_PREFIX, "categoryStats"];
 
@@ -17,7 +22,7 @@ let queryClient: QueryClient;
 beforeEach(() => {
   jest.useFakeTimers();
   storage = createMemoryStorage();
-  queryClient = new QueryClient();
+  queryClient = createQueryClient();
   queryClient.setQueryData(PRODUCTS_KEY, ["tent"]);
 });
 
@@ -25,7 +30,7 @@ beforeEach(() => {
 async function restartClient(elapsedMs = 0) {
   await persistQueryClientSave({ queryClient, ...createPersistOptions(storage) });
   jest.setSystemTime(Date.now() + elapsedMs);
-  const restoredClient = new QueryClient();
+  const restoredClient = createQueryClient();
   await persistQueryClientRestore({
     queryClient: restoredClient,
     ...createPersistOptions(storage),
