@@ -20,3 +20,10 @@ test("unknown link", async ({ page, account }) => {
   await account.openApp(page, "/unknown");
   await captureScreen(page, "not-found", "Page not found");
 });
+
+test("deleted account", async ({ page, account }) => {
+  await account.openApp(page, "/settings");
+  await pressButton(page, "Delete account");
+  await pressButton(page, "Delete everything");
+  await captureScreen(page, "sign-in-account-deleted", "Your account has been deleted");
+});

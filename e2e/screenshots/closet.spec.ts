@@ -43,4 +43,6 @@ test("full closet", async ({ page, account }) => {
   await captureScreen(page, "closet-wishlist", LONGEST_NAME);
   await page.getByRole("searchbox").fill("kayak");
   await captureScreen(page, "closet-no-results", "No matching gear");
+  await page.getByRole("searchbox").fill("stove");
+  await captureScreen(page, "closet-other-matches", "1 match under Owned");
 });
